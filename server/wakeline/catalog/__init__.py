@@ -1,0 +1,1 @@
+"""The packaged catalogs of cruise ships and cruise ports."""
