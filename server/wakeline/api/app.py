@@ -1,0 +1,52 @@
+"""The FastAPI application factory."""
+
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
+from typing import Any
+
+from fastapi import FastAPI
+from starlette.middleware.gzip import GZipMiddleware
+
+from wakeline.accounts.router import router as accounts_router
+from wakeline.accounts.tokens import TokenAuthority
+from wakeline.api.authentication import AuthenticationMiddleware
+from wakeline.api.errors import add_exception_handlers
+from wakeline.api.rate_limits import AccountRateLimit
+from wakeline.logs import configure_logging
+from wakeline.settings import ApiSettings
+
+# A router or route that needs more passes its own `max_body_size`.
+DEFAULT_MAX_BODY_BYTES = 16 * 1024
+
+# Matched in order, so the most requested routers come first.
+ROUTERS = [
+    accounts_router,
+]
+
+
+@asynccontextmanager
+async def provide_authentication(app: FastAPI) -> AsyncIterator[dict[str, Any]]:
+    settings = ApiSettings()
+    yield {
+        "token_authority": TokenAuthority(settings.jwt_secret.get_secret_value()),
+        "account_rate_limit": AccountRateLimit(settings.account_requests_per_minute),
+    }
+
+
+def create_app() -> FastAPI:
+    """Build the application. Settings are first read when its lifespan starts."""
+    configure_logging()
+    app = FastAPI(
+        title="Wakeline",
+        version="1.0.0",
+        lifespan=provide_authentication,
+        generate_unique_id_function=lambda route: route.name,
+        max_body_size=DEFAULT_MAX_BODY_BYTES,
+        openapi_url=None,
+    )
+    app.add_middleware(GZipMiddleware, minimum_size=1024, compresslevel=5)
+    app.add_middleware(AuthenticationMiddleware)
+    add_exception_handlers(app)
+    for router in ROUTERS:
+        app.include_router(router)
+    return app

@@ -1,0 +1,97 @@
+"""The command line. Commands import what they need when they run, to keep start-up fast."""
+
+import json
+import logging
+from typing import Annotated
+
+import typer
+from pydantic import ValidationError
+
+from wakeline.logs import configure_logging
+from wakeline.settings import ApiSettings, get_settings
+
+logger = logging.getLogger(__name__)
+
+cli = typer.Typer(
+    help="Wakeline's server. Settings are read from environment variables.",
+    add_completion=False,
+    no_args_is_help=True,
+    pretty_exceptions_enable=False,
+)
+
+
+@cli.command("api")
+def run_api(
+    host: Annotated[str, typer.Option(help="Address to listen on.")] = "127.0.0.1",
+    port: Annotated[int, typer.Option(help="Port to listen on.")] = 8000,
+    workers: Annotated[int, typer.Option(min=1, help="Number of API processes.")] = 1,
+) -> None:
+    """Serve the HTTP and WebSocket API."""
+    import uvicorn
+
+    # Validated here, so that a bad setting is reported once and without a traceback.
+    get_settings()
+    ApiSettings()
+    logger.info("Starting the API on %s:%d", host, port)
+    uvicorn.run(
+        "wakeline.api.app:create_app",
+        factory=True,
+        host=host,
+        port=port,
+        workers=workers,
+        access_log=False,
+        log_config=None,
+        server_header=False,
+        timeout_graceful_shutdown=5,
+        ws_max_size=16 * 1024,
+    )
+
+
+@cli.command("worker")
+def run_worker(
+    concurrency: Annotated[int, typer.Option(min=1, help="Number of task threads.")] = 4,
+) -> None:
+    """Run background tasks."""
+    from wakeline.worker import celery_app
+
+    get_settings()
+    celery_app.Worker(pool="threads", concurrency=concurrency, loglevel="INFO", quiet=True).start()
+
+
+@cli.command("beat")
+def run_beat() -> None:
+    """Enqueue the periodic tasks."""
+    from wakeline.worker import celery_app
+
+    get_settings()
+    celery_app.Beat(loglevel="INFO", quiet=True).run()
+
+
+@cli.command("migrate")
+def run_migrations() -> None:
+    """Upgrade the database to the current schema."""
+    from wakeline.migrate import upgrade_database
+
+    upgrade_database()
+
+
+@cli.command("openapi")
+def print_openapi_document() -> None:
+    """Print the OpenAPI document."""
+    from wakeline.api.app import create_app
+    from wakeline.api.openapi import build_openapi_document
+
+    typer.echo(json.dumps(build_openapi_document(create_app()), indent=2))
+
+
+def main() -> None:
+    configure_logging()
+    try:
+        cli()
+    except ValidationError as error:
+        if not error.title.endswith("Settings"):
+            raise
+        for item in error.errors():
+            name = "_".join(map(str, item["loc"])).upper()
+            typer.echo(f"Invalid setting {name}: {item['msg']}", err=True)
+        raise SystemExit(2) from None

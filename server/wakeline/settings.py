@@ -1,0 +1,50 @@
+"""Configuration. Each field is read from the environment variable of the same name."""
+
+from functools import cache
+
+from pydantic import Field, SecretStr, field_validator
+from pydantic_settings import BaseSettings, SettingsConfigDict
+
+MIN_SECRET_LENGTH = 32
+MIN_DISTINCT_SECRET_CHARACTERS = 10
+PLACEHOLDER_WORDS = ("change", "example", "placeholder", "replace", "secret")
+
+
+class EnvironmentSettings(BaseSettings):
+    model_config = SettingsConfigDict(env_ignore_empty=True, hide_input_in_errors=True)
+
+
+class Settings(EnvironmentSettings):
+    """Settings of every process."""
+
+    database_url: str = Field(repr=False)
+    database_pool_size: int = Field(default=20, ge=1)
+    redis_url: str = Field(repr=False)
+    redis_key_prefix: str = "wakeline:"
+
+
+class ApiSettings(EnvironmentSettings):
+    """Settings of the API process only, so that no other process holds the signing key."""
+
+    jwt_secret: SecretStr
+    account_requests_per_minute: int = Field(default=1200, ge=1)
+
+    @field_validator("jwt_secret")
+    @classmethod
+    def reject_weak_secret(cls, secret: SecretStr) -> SecretStr:
+        value = secret.get_secret_value()
+        if (
+            len(value) < MIN_SECRET_LENGTH
+            or len(set(value)) < MIN_DISTINCT_SECRET_CHARACTERS
+            or any(word in value.lower() for word in PLACEHOLDER_WORDS)
+        ):
+            raise ValueError(
+                f"must be at least {MIN_SECRET_LENGTH} random characters; "
+                "generate it with `openssl rand -hex 32`"
+            )
+        return secret
+
+
+@cache
+def get_settings() -> Settings:
+    return Settings()
