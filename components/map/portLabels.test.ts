@@ -1,0 +1,39 @@
+import {getCoordinateAtOffset} from '../../helpers/mercator';
+import {layoutPortPins} from './portLabels';
+
+const camera = {center: {lat: 20, lon: -80}, zoom: 6};
+
+const createPort = (name: string, x: number, y: number) => ({
+  id: name,
+  name,
+  ...getCoordinateAtOffset(camera, {x, y}),
+});
+
+test('a label goes above its pin', () => {
+  const [pin] = layoutPortPins([createPort('Miami', 0, 0)], camera, []);
+  expect(pin?.labelOffset).toBeLessThan(0);
+});
+
+test('a label moves below its pin to avoid a ship above it', () => {
+  const ship = {...getCoordinateAtOffset(camera, {x: 0, y: -20}), radius: 10};
+  const [pin] = layoutPortPins([createPort('Miami', 0, 0)], camera, [ship]);
+  expect(pin?.labelOffset).toBeGreaterThan(0);
+});
+
+test('labels of neighbouring ports go on opposite sides', () => {
+  const pins = layoutPortPins(
+    [createPort('Miami', 0, 0), createPort('Bimini', 25, 0)],
+    camera,
+    [],
+  );
+  expect(pins.map(({labelOffset}) => labelOffset)).toEqual([-16, 16]);
+});
+
+test('a port under an earlier pin has no label', () => {
+  const pins = layoutPortPins(
+    [createPort('Miami', 0, 0), createPort('Bimini', 2, 2)],
+    camera,
+    [],
+  );
+  expect(pins[1]?.labelOffset).toBeNull();
+});
