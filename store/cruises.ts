@@ -62,7 +62,11 @@ export const cruisesReducer = createTableReducer<Cruise>('cruise', builder =>
     })
     .addCase(updateCruise, (table, {payload, meta}) => {
       const row = getRootRow(table, payload.id);
-      const fields = updateRow(row, payload.changes, meta.editTimestamp);
+      const fields = updateRow<Cruise>(
+        row,
+        payload.changes,
+        meta.editTimestamp,
+      );
       if (row && fields.some(field => DATE_FIELDS.includes(field))) {
         row.values.welcomeSent = false;
         markPending(row, [...DATE_FIELDS, 'welcomeSent'], meta.editTimestamp);

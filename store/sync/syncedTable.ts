@@ -82,7 +82,7 @@ export const insertRow = <Values extends RowValues>(
 /** Applies the `changes` that differ from the row's values, and returns their field names. */
 export const updateRow = <Values extends RowValues>(
   row: SyncedRow<Values> | undefined,
-  changes: Partial<Values>,
+  changes: NoInfer<Partial<Values>>,
   timestamp: number,
 ): string[] => {
   if (!row || row.isDeleted) {
