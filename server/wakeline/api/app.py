@@ -14,12 +14,14 @@ from wakeline.api.errors import add_exception_handlers
 from wakeline.api.rate_limits import AccountRateLimit
 from wakeline.logs import configure_logging
 from wakeline.settings import ApiSettings
+from wakeline.sync.router import router as sync_router
 
 # A router or route that needs more passes its own `max_body_size`.
 DEFAULT_MAX_BODY_BYTES = 16 * 1024
 
 # Matched in order, so the most requested routers come first.
 ROUTERS = [
+    sync_router,
     accounts_router,
 ]
 
