@@ -1,6 +1,13 @@
 import {baseApi as api} from './baseApi';
 const injectedRtkApi = api.injectEndpoints({
   endpoints: build => ({
+    syncRows: build.mutation<SyncRowsApiResponse, SyncRowsApiArg>({
+      query: queryArg => ({
+        url: `/sync`,
+        method: 'PUT',
+        body: queryArg.syncRequest,
+      }),
+    }),
     createAccount: build.mutation<
       CreateAccountApiResponse,
       CreateAccountApiArg
@@ -49,6 +56,11 @@ const injectedRtkApi = api.injectEndpoints({
   overrideExisting: false,
 });
 export {injectedRtkApi as api};
+export type SyncRowsApiResponse =
+  /** status 200 Successful Response */ SyncResponse;
+export type SyncRowsApiArg = {
+  syncRequest: SyncRequest;
+};
 export type CreateAccountApiResponse =
   /** status 201 Successful Response */ AccountCredentials;
 export type CreateAccountApiArg = void;
@@ -70,9 +82,102 @@ export type CreateRecoveryCodeApiResponse =
 export type CreateRecoveryCodeApiArg = void;
 export type DeleteAccountApiResponse = unknown;
 export type DeleteAccountApiArg = void;
-export type AccountCredentials = {
-  token: string;
+export type Checklist = {
+  id: string;
+  cruiseId: string | null;
+  title: string;
+  template: 'packing' | 'excursions' | 'blank';
+  sortIndex: number;
+};
+export type ChecklistRecord = {
+  kind: 'checklist';
+  values: Checklist;
+};
+export type ChecklistItem = {
+  id: string;
+  listId: string;
+  text: string;
+  done: boolean;
+  sortIndex: number;
+};
+export type ChecklistItemRecord = {
+  kind: 'checklistItem';
+  values: ChecklistItem;
+};
+export type Cruise = {
+  id: string;
+  shipId: string | null;
+  shipName: string;
+  line: string | null;
+  departDate: string;
+  returnDate: string;
+  embarkPortId: string | null;
+  destinations: string[];
+  cabin: string | null;
+  memories: string;
+  welcomeSent: boolean;
+};
+export type CruiseRecord = {
+  kind: 'cruise';
+  values: Cruise;
+};
+export type Favourite = {
+  id: string;
+  kind: 'ship' | 'port';
+  refId: string;
+  sortIndex: number;
+  createdAt: string;
+};
+export type FavouriteRecord = {
+  kind: 'favourite';
+  values: Favourite;
+};
+export type Photo = {
+  id: string;
+  cruiseId: string;
+  sortIndex: number;
+  width: number;
+  height: number;
+};
+export type PhotoRecord = {
+  kind: 'photo';
+  values: Photo;
+};
+export type SyncRow = {
+  record:
+    | ({
+        kind: 'checklist';
+      } & ChecklistRecord)
+    | ({
+        kind: 'checklistItem';
+      } & ChecklistItemRecord)
+    | ({
+        kind: 'cruise';
+      } & CruiseRecord)
+    | ({
+        kind: 'favourite';
+      } & FavouriteRecord)
+    | ({
+        kind: 'photo';
+      } & PhotoRecord);
+  isDeleted: boolean;
+  /** The latest timestamp of any field */
+  timestamp: number;
+};
+export type SyncRejection = {
+  changeIndex: number;
+  detail: string;
+};
+export type SyncResponse = {
   userId: string;
+  cursor: number;
+  hasMore: boolean;
+  /** The request's cursor is ahead of the account, as after a restored backup */
+  isCursorUnknown: boolean;
+  serverTimestamp: number;
+  /** One page of rows after the request's cursor, and each accepted change's row */
+  rows: SyncRow[];
+  rejections: SyncRejection[];
 };
 export type ValidationError = {
   loc: (string | number)[];
@@ -83,6 +188,37 @@ export type ValidationError = {
 };
 export type HttpValidationError = {
   detail?: ValidationError[];
+};
+export type SyncRequest = {
+  /** The previous response's cursor, or 0 */
+  cursor: number;
+  changes: {
+    record:
+      | ({
+          kind: 'checklist';
+        } & ChecklistRecord)
+      | ({
+          kind: 'checklistItem';
+        } & ChecklistItemRecord)
+      | ({
+          kind: 'cruise';
+        } & CruiseRecord)
+      | ({
+          kind: 'favourite';
+        } & FavouriteRecord)
+      | ({
+          kind: 'photo';
+        } & PhotoRecord);
+    isDeleted: boolean;
+    /** The edit time of each changed field, `isDeleted` included */
+    timestamps: {
+      [key: string]: number;
+    };
+  }[];
+};
+export type AccountCredentials = {
+  token: string;
+  userId: string;
 };
 export type CodeAttempt = {
   code: string;
@@ -95,6 +231,7 @@ export type RecoveryCode = {
   code: string;
 };
 export const {
+  useSyncRowsMutation,
   useCreateAccountMutation,
   useRedeemLinkCodeMutation,
   useRedeemRecoveryCodeMutation,
