@@ -52,19 +52,19 @@ def run_worker(
     concurrency: Annotated[int, typer.Option(min=1, help="Number of task threads.")] = 4,
 ) -> None:
     """Run background tasks."""
-    from wakeline.worker import celery_app
+    from wakeline.worker import celery_app, configure_broker
 
-    get_settings()
-    celery_app.Worker(pool="threads", concurrency=concurrency, loglevel="INFO", quiet=True).start()
+    configure_broker()
+    celery_app.Worker(pool="threads", concurrency=concurrency, quiet=True).start()
 
 
 @cli.command("beat")
 def run_beat() -> None:
     """Enqueue the periodic tasks."""
-    from wakeline.worker import celery_app
+    from wakeline.worker import celery_app, configure_broker
 
-    get_settings()
-    celery_app.Beat(loglevel="INFO", quiet=True).run()
+    configure_broker()
+    celery_app.Beat(quiet=True).run()
 
 
 @cli.command("migrate")

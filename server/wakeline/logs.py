@@ -4,8 +4,8 @@ import logging
 import traceback
 from typing import Any
 
-# At INFO level these log client addresses and URLs with their query strings.
-REQUEST_LOGGER_NAMES = ("httpx", "uvicorn", "websockets")
+# At INFO level these log every request or task, with client addresses and query strings.
+REQUEST_LOGGER_NAMES = ("celery", "httpx", "uvicorn", "websockets")
 
 
 def format_traceback(error: BaseException) -> str:

@@ -1,7 +1,15 @@
-"""The base of every request and response model."""
+"""The base of every request and response model, and shared field types."""
 
-from pydantic import BaseModel, ConfigDict
+from typing import Annotated
+
+from pydantic import BaseModel, ConfigDict, Field
 from pydantic.alias_generators import to_camel
+
+# A pattern, so that the app can apply the same rule offline. It admits no character that has
+# a meaning in a mail header.
+EMAIL_PATTERN = r"^[A-Za-z0-9_&+'-]+(\.[A-Za-z0-9_&+'-]+)*@([A-Za-z0-9-]+\.)+[A-Za-z0-9-]{2,}$"
+
+EmailAddress = Annotated[str, Field(max_length=254, pattern=EMAIL_PATTERN)]
 
 
 class ApiModel(BaseModel):

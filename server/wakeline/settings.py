@@ -1,9 +1,12 @@
 """Configuration. Each field is read from the environment variable of the same name."""
 
 from functools import cache
+from typing import Annotated, Literal
 
-from pydantic import Field, SecretStr, field_validator
+from pydantic import AnyUrl, Field, SecretStr, UrlConstraints, field_validator
 from pydantic_settings import BaseSettings, SettingsConfigDict
+
+from wakeline.schemas import EmailAddress
 
 MIN_SECRET_LENGTH = 32
 MIN_DISTINCT_SECRET_CHARACTERS = 10
@@ -21,6 +24,14 @@ class Settings(EnvironmentSettings):
     database_pool_size: int = Field(default=20, ge=1)
     redis_url: str = Field(repr=False)
     redis_key_prefix: str = "wakeline:"
+
+    smtp_url: Annotated[AnyUrl, UrlConstraints(allowed_schemes=["smtp"])] | None = Field(
+        default=None, repr=False
+    )
+    smtp_security: Literal["starttls", "tls", "none"] = "starttls"
+    quote_sender_email: EmailAddress | None = None
+    quote_partner_email: EmailAddress | None = None
+    quote_retry_seconds: float = Field(default=60, ge=0)
 
 
 class ApiSettings(EnvironmentSettings):

@@ -9,10 +9,12 @@ from starlette.middleware.gzip import GZipMiddleware
 
 from wakeline.accounts.router import router as accounts_router
 from wakeline.accounts.tokens import TokenAuthority
+from wakeline.analytics.router import router as analytics_router
 from wakeline.api.authentication import AuthenticationMiddleware
 from wakeline.api.errors import add_exception_handlers
 from wakeline.api.rate_limits import AccountRateLimit
 from wakeline.logs import configure_logging
+from wakeline.quotes.router import router as quotes_router
 from wakeline.settings import ApiSettings
 from wakeline.sync.router import router as sync_router
 
@@ -23,6 +25,8 @@ DEFAULT_MAX_BODY_BYTES = 16 * 1024
 ROUTERS = [
     sync_router,
     accounts_router,
+    quotes_router,
+    analytics_router,
 ]
 
 

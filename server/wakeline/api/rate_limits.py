@@ -2,9 +2,9 @@
 
 import ipaddress
 import math
-import time
 from collections import Counter
 from functools import cache
+from time import monotonic, time
 from uuid import UUID
 
 import limits
@@ -46,7 +46,7 @@ class RateLimit:
         """Count one use by `key`, and raise `RateLimitError` if it exceeds the limit."""
         if not get_rate_limiter().hit(self.rate, self.name, str(key)):
             window = get_rate_limiter().get_window_stats(self.rate, self.name, str(key))
-            raise RateLimitError(str(self.rate), window.reset_time - time.time())
+            raise RateLimitError(str(self.rate), window.reset_time - time())
 
 
 class AccountRateLimit:
@@ -58,7 +58,7 @@ class AccountRateLimit:
         self._window_end = 0.0
 
     def enforce(self, account_id: UUID) -> None:
-        now = time.monotonic()
+        now = monotonic()
         if now >= self._window_end:
             self._request_counts.clear()
             self._window_end = now + WINDOW_SECONDS
