@@ -52,6 +52,32 @@ const injectedRtkApi = api.injectEndpoints({
     >({
       query: () => ({url: `/me`, method: 'DELETE'}),
     }),
+    listQuotes: build.query<ListQuotesApiResponse, ListQuotesApiArg>({
+      query: () => ({url: `/quotes`}),
+    }),
+    submitQuote: build.mutation<SubmitQuoteApiResponse, SubmitQuoteApiArg>({
+      query: queryArg => ({
+        url: `/quotes`,
+        method: 'POST',
+        body: queryArg.quoteSubmission,
+      }),
+    }),
+    retryQuote: build.mutation<RetryQuoteApiResponse, RetryQuoteApiArg>({
+      query: queryArg => ({
+        url: `/quotes/${encodeURIComponent(String(queryArg.quoteId))}/retry`,
+        method: 'POST',
+      }),
+    }),
+    recordUsageEvents: build.mutation<
+      RecordUsageEventsApiResponse,
+      RecordUsageEventsApiArg
+    >({
+      query: queryArg => ({
+        url: `/usage-events`,
+        method: 'POST',
+        body: queryArg.usageEventBatch,
+      }),
+    }),
   }),
   overrideExisting: false,
 });
@@ -82,6 +108,22 @@ export type CreateRecoveryCodeApiResponse =
 export type CreateRecoveryCodeApiArg = void;
 export type DeleteAccountApiResponse = unknown;
 export type DeleteAccountApiArg = void;
+export type ListQuotesApiResponse =
+  /** status 200 Successful Response */ Quote[];
+export type ListQuotesApiArg = void;
+export type SubmitQuoteApiResponse =
+  /** status 200 Successful Response */ Quote;
+export type SubmitQuoteApiArg = {
+  quoteSubmission: QuoteSubmission;
+};
+export type RetryQuoteApiResponse = /** status 200 Successful Response */ Quote;
+export type RetryQuoteApiArg = {
+  quoteId: string;
+};
+export type RecordUsageEventsApiResponse = unknown;
+export type RecordUsageEventsApiArg = {
+  usageEventBatch: UsageEventBatch;
+};
 export type Checklist = {
   id: string;
   cruiseId: string | null;
@@ -230,6 +272,61 @@ export type LinkCode = {
 export type RecoveryCode = {
   code: string;
 };
+export type Region =
+  | 'caribbean'
+  | 'bahamas-bermuda'
+  | 'us-east-gulf'
+  | 'canada-new-england'
+  | 'alaska'
+  | 'pacific-coast'
+  | 'mexico-central-america'
+  | 'south-america'
+  | 'mediterranean'
+  | 'western-europe'
+  | 'british-isles'
+  | 'northern-europe'
+  | 'arctic'
+  | 'africa'
+  | 'middle-east'
+  | 'asia'
+  | 'australia-new-zealand'
+  | 'pacific-islands'
+  | 'antarctica';
+export type Budget = 'low' | 'mid' | 'high' | 'luxury';
+export type QuoteStatus = 'queued' | 'sent' | 'failed';
+export type Quote = {
+  /** Chosen by the client. Repeating an id creates nothing. */
+  id: string;
+  name: string;
+  email: string;
+  region: Region;
+  month: string;
+  travellers: number;
+  budget: Budget;
+  notes: string;
+  status: QuoteStatus;
+  createdAt: string;
+};
+export type QuoteSubmission = {
+  /** Chosen by the client. Repeating an id creates nothing. */
+  id: string;
+  name: string;
+  email: string;
+  region: Region;
+  month: string;
+  travellers: number;
+  budget: Budget;
+  notes: string;
+};
+export type UsageEventName =
+  | 'app_opened'
+  | 'cruise_added'
+  | 'checklist_added'
+  | 'favourite_added'
+  | 'quote_requested';
+export type UsageEventBatch = {
+  names: UsageEventName[];
+};
 export const {
   useSyncRowsMutation,
   useCreateAccountMutation,
@@ -238,4 +335,8 @@ export const {
   useCreateLinkCodeMutation,
   useCreateRecoveryCodeMutation,
   useDeleteAccountMutation,
+  useListQuotesQuery,
+  useSubmitQuoteMutation,
+  useRetryQuoteMutation,
+  useRecordUsageEventsMutation,
 } = injectedRtkApi;
