@@ -1,6 +1,15 @@
 import {baseApi as api} from './baseApi';
 const injectedRtkApi = api.injectEndpoints({
   endpoints: build => ({
+    getWeather: build.query<GetWeatherApiResponse, GetWeatherApiArg>({
+      query: queryArg => ({
+        url: `/weather`,
+        params: {
+          lat: queryArg.lat,
+          lon: queryArg.lon,
+        },
+      }),
+    }),
     syncRows: build.mutation<SyncRowsApiResponse, SyncRowsApiArg>({
       query: queryArg => ({
         url: `/sync`,
@@ -82,6 +91,12 @@ const injectedRtkApi = api.injectEndpoints({
   overrideExisting: false,
 });
 export {injectedRtkApi as api};
+export type GetWeatherApiResponse =
+  /** status 200 Successful Response */ Weather;
+export type GetWeatherApiArg = {
+  lat: number;
+  lon: number;
+};
 export type SyncRowsApiResponse =
   /** status 200 Successful Response */ SyncResponse;
 export type SyncRowsApiArg = {
@@ -123,6 +138,29 @@ export type RetryQuoteApiArg = {
 export type RecordUsageEventsApiResponse = unknown;
 export type RecordUsageEventsApiArg = {
   usageEventBatch: UsageEventBatch;
+};
+export type Weather = {
+  /** Latitude of the grid cell's centre. */
+  lat: number;
+  lon: number;
+  tempC: number;
+  windKn: number;
+  /** The direction that the wind blows from. */
+  windDirDeg: number;
+  waveM: number | null;
+  observedAt: string;
+  /** True when the upstream failed and this is the last reading. */
+  isStale: boolean;
+};
+export type ValidationError = {
+  loc: (string | number)[];
+  msg: string;
+  type: string;
+  input?: any;
+  ctx?: object;
+};
+export type HttpValidationError = {
+  detail?: ValidationError[];
 };
 export type Checklist = {
   id: string;
@@ -221,16 +259,6 @@ export type SyncResponse = {
   rows: SyncRow[];
   rejections: SyncRejection[];
 };
-export type ValidationError = {
-  loc: (string | number)[];
-  msg: string;
-  type: string;
-  input?: any;
-  ctx?: object;
-};
-export type HttpValidationError = {
-  detail?: ValidationError[];
-};
 export type SyncRequest = {
   /** The previous response's cursor, or 0 */
   cursor: number;
@@ -328,6 +356,7 @@ export type UsageEventBatch = {
   names: UsageEventName[];
 };
 export const {
+  useGetWeatherQuery,
   useSyncRowsMutation,
   useCreateAccountMutation,
   useRedeemLinkCodeMutation,

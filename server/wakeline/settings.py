@@ -6,6 +6,7 @@ from typing import Annotated, Literal
 from pydantic import AnyUrl, Field, SecretStr, UrlConstraints, field_validator
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
+from wakeline.imports.jobs import ImportJob
 from wakeline.schemas import EmailAddress
 
 MIN_SECRET_LENGTH = 32
@@ -24,6 +25,13 @@ class Settings(EnvironmentSettings):
     database_pool_size: int = Field(default=20, ge=1)
     redis_url: str = Field(repr=False)
     redis_key_prefix: str = "wakeline:"
+
+    port_index_source: str | None = Field(default=None, repr=False)
+    periodic_imports: list[ImportJob] = Field(default=[], repr=False)
+    webcams_allow_http: bool = False
+    weather_forecast_url: str | None = None
+    weather_marine_url: str | None = None
+    weather_api_key: SecretStr | None = None
 
     smtp_url: Annotated[AnyUrl, UrlConstraints(allowed_schemes=["smtp"])] | None = Field(
         default=None, repr=False

@@ -1,5 +1,6 @@
 """The Celery application and its periodic schedule."""
 
+from datetime import timedelta
 from typing import Any
 
 from celery import Celery
@@ -7,11 +8,19 @@ from celery import Celery
 from wakeline.redis_client import REDIS_TIMEOUT_SECONDS, build_redis_key
 from wakeline.settings import get_settings
 
+WEATHER_REFRESH_INTERVAL = timedelta(minutes=10)
+
 TASK_MODULES = [
+    "wakeline.weather.tasks",
     "wakeline.quotes.tasks",
 ]
 
 BEAT_SCHEDULE: dict[str, dict[str, Any]] = {
+    "refresh-weather": {
+        "task": "wakeline.weather.tasks.refresh_weather",
+        "schedule": WEATHER_REFRESH_INTERVAL,
+        "options": {"expires": 300},
+    },
     "send-due-quotes": {
         "task": "wakeline.quotes.tasks.send_due_quotes",
         "schedule": 5,

@@ -17,12 +17,14 @@ from wakeline.logs import configure_logging
 from wakeline.quotes.router import router as quotes_router
 from wakeline.settings import ApiSettings
 from wakeline.sync.router import router as sync_router
+from wakeline.weather.router import router as weather_router
 
 # A router or route that needs more passes its own `max_body_size`.
 DEFAULT_MAX_BODY_BYTES = 16 * 1024
 
 # Matched in order, so the most requested routers come first.
 ROUTERS = [
+    weather_router,
     sync_router,
     accounts_router,
     quotes_router,

@@ -19,8 +19,8 @@ from wakeline.imports.errors import RowError
 from wakeline.imports.sources import read_source
 from wakeline.ports.country_codes import find_country_code
 from wakeline.ports.directory_entries import DirectoryEntry, build_port_records
+from wakeline.ports.models import MAX_PORT_NAME_LENGTH
 
-MAX_NAME_LENGTH = 100
 MAX_ALIAS_COUNT = 10
 
 # The synonyms are the headers of the index's editions.
@@ -71,8 +71,8 @@ def _parse_row(row: Row) -> _IndexRow:
     aliases = [alias.strip() for alias in (get_optional_cell(row, "aliases") or "").split(";")]
     entry = DirectoryEntry(
         id=f"WPI-{number}",
-        name=parse_text(row, "name", MAX_NAME_LENGTH),
-        aliases=tuple(a for a in aliases[:MAX_ALIAS_COUNT] if 0 < len(a) <= MAX_NAME_LENGTH),
+        name=parse_text(row, "name", MAX_PORT_NAME_LENGTH),
+        aliases=tuple(a for a in aliases[:MAX_ALIAS_COUNT] if 0 < len(a) <= MAX_PORT_NAME_LENGTH),
         country_code=country_code,
         lat=parse_coordinate(row, "lat", 90),
         lon=parse_coordinate(row, "lon", 180),

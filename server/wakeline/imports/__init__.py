@@ -1,0 +1,1 @@
+"""CSV imports of ports, ships, webcams and port schedules."""

@@ -1,0 +1,1 @@
+"""Published port schedules and the calls expected at a port."""

@@ -1,0 +1,1 @@
+"""Current weather by grid cell, from an Open-Meteo upstream."""
