@@ -49,12 +49,15 @@ def create_app() -> FastAPI:
         version="1.0.0",
         lifespan=provide_authentication,
         generate_unique_id_function=lambda route: route.name,
-        max_body_size=DEFAULT_MAX_BODY_BYTES,
         openapi_url=None,
+        # Spans would record query strings, and looking for an exporter slows every request.
+        telemetry={"tracing": False, "metrics": False, "logs": False},
     )
-    app.add_middleware(GZipMiddleware, minimum_size=1024, compresslevel=5)
+    app.add_middleware(
+        GZipMiddleware, minimum_size=1024, compresslevel=5, exclude_content_types=("image/*",)
+    )
     app.add_middleware(AuthenticationMiddleware)
     add_exception_handlers(app)
     for router in ROUTERS:
-        app.include_router(router)
+        app.include_router(router, max_body_size=DEFAULT_MAX_BODY_BYTES)
     return app
