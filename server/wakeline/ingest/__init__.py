@@ -1,0 +1,1 @@
+"""The ingest process: from an AIS feed or log to the database."""

@@ -1,0 +1,1 @@
+"""Port calls: detection from position fixes, and storage."""

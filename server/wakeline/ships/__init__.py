@@ -1,0 +1,1 @@
+"""Ships: tracking, storage and the API."""
