@@ -1,0 +1,113 @@
+"""The `ingest`, `catalog load` and `inspect` commands."""
+
+import csv
+import signal
+import sys
+from collections.abc import Iterator
+from contextlib import contextmanager
+from pathlib import Path
+from threading import Event
+from typing import TYPE_CHECKING, Annotated
+
+import typer
+
+from wakeline.settings import FeedSettings
+from wakeline.unix_time import convert_to_datetime
+
+if TYPE_CHECKING:
+    from wakeline.ingest.inspection import LogInspection
+
+LogArgument = Annotated[
+    Path, typer.Argument(exists=True, dir_okay=False, help="An NMEA log, plain or gzip.")
+]
+PortsOption = Annotated[
+    Path | None,
+    typer.Option(exists=True, dir_okay=False, help="A World Port Index CSV to add to the catalog."),
+]
+
+
+def run_ingest(
+    file: Annotated[
+        Path | None,
+        typer.Option(exists=True, dir_okay=False, help="Read this NMEA log, plain or gzip."),
+    ] = None,
+) -> None:
+    """Store ship positions, tracks and port calls from AIS_FEED_URL or a log."""
+    from wakeline.ais.feed import read_feed_chunks
+    from wakeline.ais.log_file import read_log_chunks
+    from wakeline.ingest.runner import ingest_feed, ingest_log
+
+    if file:
+        with _exit_on_error():
+            typer.echo(ingest_log(read_log_chunks(file)).format_summary(), err=True)
+        return
+
+    settings = FeedSettings()
+    shutdown = Event()
+    for signal_number in (signal.SIGINT, signal.SIGTERM):
+        signal.signal(signal_number, lambda *_: shutdown.set())
+    chunks = read_feed_chunks(settings.feed_address, settings.ais_silence_timeout_seconds, shutdown)
+    with _exit_on_error():
+        ingest_feed(chunks, shutdown)
+
+
+def load_catalog() -> None:
+    """Add the packaged ships to the database, or update them. `ingest` also does this."""
+    from wakeline.ingest.storage import save_ship_catalog
+
+    with _exit_on_error():
+        save_ship_catalog()
+
+
+def inspect_ships(log: LogArgument, ports: PortsOption = None) -> None:
+    """Print the ships that have a position in a log, as JSON."""
+    from pydantic_core import to_json
+
+    typer.echo(to_json(_inspect_log(log, ports).list_ships(), indent=2))
+
+
+def inspect_port_calls(log: LogArgument, ports: PortsOption = None) -> None:
+    """Print the arrivals and departures in a log, as CSV."""
+    stays = _inspect_log(log, ports).list_stays()
+    calls = [(stay.arrived_at, "arrival", stay) for stay in stays]
+    calls += [(stay.last_stopped_at, "departure", stay) for stay in stays if stay.has_departed]
+    writer = csv.writer(sys.stdout, lineterminator="\n")
+    writer.writerow(("imo", "port_id", "kind", "time"))
+    for time, kind, stay in sorted(calls, key=lambda call: call[0]):
+        writer.writerow((stay.ship_id, stay.port_id, kind, convert_to_datetime(time).isoformat()))
+
+
+def _inspect_log(log: Path, ports_file: Path | None) -> "LogInspection":
+    from wakeline.ais.log_file import read_log_chunks
+    from wakeline.catalog.ports import load_port_catalog
+    from wakeline.catalog.ships import load_ship_catalog
+    from wakeline.ingest.inspection import LogInspection
+    from wakeline.ports.merge import merge_ports
+    from wakeline.ports.world_port_index import read_world_port_index
+
+    with _exit_on_error():
+        ports = load_port_catalog()
+        if ports_file:
+            ports = merge_ports(ports, read_world_port_index(ports_file))
+        inspection = LogInspection(load_ship_catalog(), ports)
+        inspection.process_log(read_log_chunks(log))
+    typer.echo(inspection.counts.format_summary(), err=True)
+    return inspection
+
+
+@contextmanager
+def _exit_on_error() -> Iterator[None]:
+    """Report a bad file, or a database that is unreachable or not migrated, in one line."""
+    from sqlalchemy.exc import DBAPIError
+
+    from wakeline.ais.log_file import LogFileError
+    from wakeline.imports.errors import ImportFileError
+
+    try:
+        yield
+    except (ImportFileError, LogFileError) as error:
+        typer.echo(str(error), err=True)
+        raise typer.Exit(1) from None
+    except DBAPIError as error:
+        typer.echo(f"MySQL: {error.orig}. Check DATABASE_URL, and run `migrate`.", err=True)
+        raise typer.Exit(1) from None
