@@ -1,6 +1,52 @@
 import {baseApi as api} from './baseApi';
 const injectedRtkApi = api.injectEndpoints({
   endpoints: build => ({
+    listShips: build.query<ListShipsApiResponse, ListShipsApiArg>({
+      query: queryArg => ({
+        url: `/ships`,
+        params: {
+          bbox: queryArg.bbox,
+        },
+      }),
+    }),
+    listShipChanges: build.query<
+      ListShipChangesApiResponse,
+      ListShipChangesApiArg
+    >({
+      query: queryArg => ({
+        url: `/ships/changes`,
+        params: {
+          since: queryArg.since,
+        },
+      }),
+    }),
+    searchShips: build.query<SearchShipsApiResponse, SearchShipsApiArg>({
+      query: queryArg => ({
+        url: `/ships/search`,
+        params: {
+          q: queryArg.q,
+        },
+      }),
+    }),
+    getShip: build.query<GetShipApiResponse, GetShipApiArg>({
+      query: queryArg => ({
+        url: `/ships/${encodeURIComponent(String(queryArg.shipId))}`,
+      }),
+    }),
+    listShipCalls: build.query<ListShipCallsApiResponse, ListShipCallsApiArg>({
+      query: queryArg => ({
+        url: `/ships/${encodeURIComponent(String(queryArg.shipId))}/calls`,
+      }),
+    }),
+    getShipTrack: build.query<GetShipTrackApiResponse, GetShipTrackApiArg>({
+      query: queryArg => ({
+        url: `/ships/${encodeURIComponent(String(queryArg.shipId))}/track`,
+        params: {
+          from: queryArg['from'],
+          to: queryArg.to,
+        },
+      }),
+    }),
     getWeather: build.query<GetWeatherApiResponse, GetWeatherApiArg>({
       query: queryArg => ({
         url: `/weather`,
@@ -91,6 +137,40 @@ const injectedRtkApi = api.injectEndpoints({
   overrideExisting: false,
 });
 export {injectedRtkApi as api};
+export type ListShipsApiResponse = /** status 200 Successful Response */ Ship[];
+export type ListShipsApiArg = {
+  /** west,south,east,north in degrees; west exceeds east across the antimeridian */
+  bbox?: string;
+};
+export type ListShipChangesApiResponse =
+  /** status 200 Successful Response */ ShipChanges;
+export type ListShipChangesApiArg = {
+  since?: string | null;
+};
+export type SearchShipsApiResponse =
+  /** status 200 Successful Response */ Ship[];
+export type SearchShipsApiArg = {
+  q: string;
+};
+export type GetShipApiResponse = /** status 200 Successful Response */ Ship;
+export type GetShipApiArg = {
+  /** The IMO number. */
+  shipId: string;
+};
+export type ListShipCallsApiResponse =
+  /** status 200 Successful Response */ PortCall[];
+export type ListShipCallsApiArg = {
+  /** The IMO number. */
+  shipId: string;
+};
+export type GetShipTrackApiResponse =
+  /** status 200 Successful Response */ Track;
+export type GetShipTrackApiArg = {
+  /** The IMO number. */
+  shipId: string;
+  from?: string | null;
+  to?: string | null;
+};
 export type GetWeatherApiResponse =
   /** status 200 Successful Response */ Weather;
 export type GetWeatherApiArg = {
@@ -139,6 +219,65 @@ export type RecordUsageEventsApiResponse = unknown;
 export type RecordUsageEventsApiArg = {
   usageEventBatch: UsageEventBatch;
 };
+export type ShipStatus = 'underway' | 'docked' | 'anchored' | 'unknown';
+export type Ship = {
+  /** The IMO number. */
+  id: string;
+  mmsi: string | null;
+  name: string;
+  line: string;
+  lat: number | null;
+  lon: number | null;
+  speedKn: number | null;
+  headingDeg: number | null;
+  /** The port's name, else the crew's text. */
+  destination: string | null;
+  destinationPortId: string | null;
+  eta: string | null;
+  status: ShipStatus;
+  updatedAt: string | null;
+  /** The port that the ship is in now. */
+  portId: string | null;
+  buildYear: number | null;
+  grossTonnage: number | null;
+  passengerCapacity: number | null;
+};
+export type ShipChanges = {
+  /** The `since` of the next request. */
+  cursor: string;
+  /** Whether `ships` is the whole catalog. */
+  isComplete: boolean;
+  ships: Ship[];
+  /** Ships that only moved: id, lat, lon, speedKn, headingDeg, Unix seconds. */
+  positions: [string, number, number, number | null, number | null, number][];
+};
+export type ValidationError = {
+  loc: (string | number)[];
+  msg: string;
+  type: string;
+  input?: any;
+  ctx?: object;
+};
+export type HttpValidationError = {
+  detail?: ValidationError[];
+};
+export type PortCall = {
+  portId: string;
+  portName: string;
+  portTimeZone: string;
+  shipId: string;
+  kind: 'arrival' | 'departure';
+  time: string;
+  actual: boolean;
+};
+export type TrackPoint = {
+  lat: number;
+  lon: number;
+  time: string;
+};
+export type Track = {
+  points: TrackPoint[];
+};
 export type Weather = {
   /** Latitude of the grid cell's centre. */
   lat: number;
@@ -151,16 +290,6 @@ export type Weather = {
   observedAt: string;
   /** True when the upstream failed and this is the last reading. */
   isStale: boolean;
-};
-export type ValidationError = {
-  loc: (string | number)[];
-  msg: string;
-  type: string;
-  input?: any;
-  ctx?: object;
-};
-export type HttpValidationError = {
-  detail?: ValidationError[];
 };
 export type Checklist = {
   id: string;
@@ -356,6 +485,12 @@ export type UsageEventBatch = {
   names: UsageEventName[];
 };
 export const {
+  useListShipsQuery,
+  useListShipChangesQuery,
+  useSearchShipsQuery,
+  useGetShipQuery,
+  useListShipCallsQuery,
+  useGetShipTrackQuery,
   useGetWeatherQuery,
   useSyncRowsMutation,
   useCreateAccountMutation,

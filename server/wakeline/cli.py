@@ -7,6 +7,7 @@ from typing import Annotated
 import typer
 from pydantic import ValidationError
 
+from wakeline.ingest.commands import inspect_port_calls, inspect_ships, load_catalog, run_ingest
 from wakeline.logs import configure_logging
 from wakeline.settings import ApiSettings, get_settings
 
@@ -18,6 +19,16 @@ cli = typer.Typer(
     no_args_is_help=True,
     pretty_exceptions_enable=False,
 )
+cli.command("ingest")(run_ingest)
+
+catalog_cli = typer.Typer(help="Manage the packaged catalog.", no_args_is_help=True)
+catalog_cli.command("load")(load_catalog)
+cli.add_typer(catalog_cli, name="catalog")
+
+inspect_cli = typer.Typer(help="Check a data sample, with no database.", no_args_is_help=True)
+inspect_cli.command("ships")(inspect_ships)
+inspect_cli.command("port-calls")(inspect_port_calls)
+cli.add_typer(inspect_cli, name="inspect")
 
 
 @cli.command("api")

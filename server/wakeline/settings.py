@@ -64,6 +64,24 @@ class ApiSettings(EnvironmentSettings):
         return secret
 
 
+class FeedSettings(EnvironmentSettings):
+    """Settings of the ingest process when it follows a live feed."""
+
+    ais_feed_url: Annotated[AnyUrl, UrlConstraints(allowed_schemes=["tcp"], host_required=True)]
+    ais_silence_timeout_seconds: float = Field(default=60, gt=0)
+
+    @field_validator("ais_feed_url")
+    @classmethod
+    def require_port(cls, url: AnyUrl) -> AnyUrl:
+        if not url.port:
+            raise ValueError("must be tcp://HOST:PORT")
+        return url
+
+    @property
+    def feed_address(self) -> tuple[str, int]:
+        return str(self.ais_feed_url.host).strip("[]"), self.ais_feed_url.port or 0
+
+
 @cache
 def get_settings() -> Settings:
     return Settings()

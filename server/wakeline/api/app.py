@@ -16,6 +16,7 @@ from wakeline.api.rate_limits import AccountRateLimit
 from wakeline.logs import configure_logging
 from wakeline.quotes.router import router as quotes_router
 from wakeline.settings import ApiSettings
+from wakeline.ships.router import router as ships_router
 from wakeline.sync.router import router as sync_router
 from wakeline.weather.router import router as weather_router
 
@@ -24,6 +25,7 @@ DEFAULT_MAX_BODY_BYTES = 16 * 1024
 
 # Matched in order, so the most requested routers come first.
 ROUTERS = [
+    ships_router,
     weather_router,
     sync_router,
     accounts_router,

@@ -22,6 +22,7 @@ class Pipeline:
         self._reader = NmeaReader(self.counts)
         self._trackers_by_imo: dict[int, ShipTracker] = {}
         self._trackers_by_mmsi: dict[int, ShipTracker] = {}
+        self._ports: list[PortRecord] | None = None
         self.add_ships(ships)
         self.set_ports(ports)
 
@@ -40,8 +41,10 @@ class Pipeline:
         self._reader.set_ships(self._trackers_by_mmsi, self._trackers_by_imo)
 
     def set_ports(self, ports: list[PortRecord]) -> None:
-        self._locator = PortLocator(ports)
-        self.resolver = DestinationResolver(ports)
+        if ports is not self._ports:
+            self._ports = ports
+            self._locator = PortLocator(ports)
+            self.resolver = DestinationResolver(ports)
 
     def process_chunk(self, chunk: bytes, now: int) -> None:
         """Process the lines that `chunk` completes. `now` is when it was read, in Unix seconds."""

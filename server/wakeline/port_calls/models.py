@@ -21,6 +21,6 @@ class StayRow(Base):
 
     ship_id: Mapped[str] = mapped_column(ForeignKey(ShipRow.id), primary_key=True)
     arrived_at: Mapped[datetime] = mapped_column(primary_key=True)
-    port_id: Mapped[str] = mapped_column(String(64), primary_key=True)
+    port_id: Mapped[str] = mapped_column(String(40), primary_key=True)
     last_stopped_at: Mapped[datetime]
     departed_at: Mapped[datetime | None]

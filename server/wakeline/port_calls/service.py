@@ -6,10 +6,11 @@ from collections.abc import Collection
 from sqlalchemy import select
 from sqlalchemy.orm import Session
 
+from wakeline.catalog.ports import PortRecord
 from wakeline.port_calls.models import StayRow
 from wakeline.port_calls.schemas import PortCall
 from wakeline.port_calls.stays import MAX_RECEPTION_GAP_S, Stay, add_stay
-from wakeline.ports.models import PortRow
+from wakeline.ports.service import load_port_directory
 from wakeline.unix_time import convert_to_datetime, convert_to_unix_seconds
 
 MAX_RECENT_STAYS = 10
@@ -57,25 +58,26 @@ def save_stays(session: Session, observed_stays: Collection[Stay]) -> set[str]:
 def load_ship_calls(session: Session, ship_id: str) -> list[PortCall]:
     """Return the arrivals and departures of the ship's recent stays, newest first."""
     query = (
-        select(StayRow, PortRow.name, PortRow.time_zone)
-        .join(PortRow, PortRow.id == StayRow.port_id)
+        select(StayRow)
         .where(StayRow.ship_id == ship_id)
         .order_by(StayRow.arrived_at.desc())
         .limit(MAX_RECENT_STAYS)
     )
+    ports_by_id = load_port_directory(session).ports_by_id
     return [
         call
-        for row, port_name, time_zone in session.execute(query)
-        for call in build_port_calls(row, port_name, time_zone)
+        for row in session.scalars(query)
+        if row.port_id in ports_by_id
+        for call in build_port_calls(row, ports_by_id[row.port_id])
     ]
 
 
-def build_port_calls(row: StayRow, port_name: str, port_time_zone: str) -> list[PortCall]:
+def build_port_calls(row: StayRow, port: PortRecord) -> list[PortCall]:
     """Return the stay's departure, if there is one, and its arrival."""
     arrival = PortCall(
         port_id=row.port_id,
-        port_name=port_name,
-        port_time_zone=port_time_zone,
+        port_name=port.name,
+        port_time_zone=port.time_zone,
         ship_id=row.ship_id,
         kind="arrival",
         time=row.arrived_at,

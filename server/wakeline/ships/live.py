@@ -51,7 +51,9 @@ async def _receive_requests(
         return status.WS_1008_POLICY_VIOLATION, INVALID_REQUEST_REASON
     except HTTPException as error:
         is_unauthorized = error.status_code == status.HTTP_401_UNAUTHORIZED
-        code = status.WS_1008_POLICY_VIOLATION if is_unauthorized else status.WS_1013_TRY_AGAIN_LATER
+        code = (
+            status.WS_1008_POLICY_VIOLATION if is_unauthorized else status.WS_1013_TRY_AGAIN_LATER
+        )
         return code, error.detail
     except UNAVAILABLE_ERRORS:
         return status.WS_1013_TRY_AGAIN_LATER, "The database is unavailable"

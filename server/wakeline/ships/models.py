@@ -30,7 +30,7 @@ class ShipRow(Base):
     speed_kn: Mapped[float | None]
     heading_deg: Mapped[int | None]
     status: Mapped[str] = mapped_column(String(8), default=ShipStatus.UNKNOWN.value)
-    port_id: Mapped[str | None] = mapped_column(String(64))
+    port_id: Mapped[str | None] = mapped_column(String(40))
     # The fields of `port_calls.detection.Stop`, from which a restarted ingest process resumes.
     stop: Mapped[dict[str, Any] | None] = mapped_column(JSON(none_as_null=True))
 
@@ -38,7 +38,7 @@ class ShipRow(Base):
     voyage_updated_at: Mapped[datetime | None]
     destination_text: Mapped[str | None] = mapped_column(String(20))
     destination: Mapped[str | None] = mapped_column(String(200))
-    destination_port_id: Mapped[str | None] = mapped_column(String(64))
+    destination_port_id: Mapped[str | None] = mapped_column(String(40))
     eta: Mapped[datetime | None]
 
     # The fleet revisions of the last change, and of the last that was more than a movement.
