@@ -14,13 +14,15 @@ MAX_HEADER_DESCRIPTION_LENGTH = 600
 class Column:
     """A column, found under `name` or one of `synonyms`, ignoring case and punctuation.
 
-    A required column may be absent when the file has one of its `alternatives`.
+    A required column may be absent when the file has one of its `alternatives`. Whitespace in
+    cells is trimmed and collapsed, unless `is_verbatim`.
     """
 
     name: str
     synonyms: tuple[str, ...] = ()
     is_required: bool = True
     alternatives: tuple[str, ...] = ()
+    is_verbatim: bool = False
 
 
 def match_columns(

@@ -56,13 +56,15 @@ def parse_csv(
     text = _decode_content(content, options.encoding)
     delimiter, header_line_number, header = _find_header(text, columns, options.headers)
     indexes = match_columns(header, columns, options.headers)
+    verbatim_names = {column.name for column in columns if column.is_verbatim}
 
     parsed: ParsedFile[Record] = ParsedFile([], [])
     for line_number, cells in _read_rows(text, delimiter):
         if line_number <= header_line_number or cells == header:
             continue
         try:
-            parsed.records.append(parse_row(_select_cells(cells, indexes, len(header))))
+            row = _select_cells(cells, indexes, len(header))
+            parsed.records.append(parse_row(_trim_cells(row, verbatim_names)))
         except RowError as error:
             parsed.skipped_rows.append(SkippedRow(line_number, str(error)))
         except ImportFileError as error:
@@ -140,11 +142,10 @@ def _read_rows(
     reader = csv.reader(stream, delimiter=delimiter, skipinitialspace=True, strict=is_strict)
     line_number = 1
     try:
-        for row_count, raw_cells in enumerate(reader):
+        for row_count, cells in enumerate(reader):
             if row_count > MAX_ROW_COUNT:
                 raise ImportFileError(f"the file has more than {MAX_ROW_COUNT} rows")
-            cells = [" ".join(cell.split()) for cell in raw_cells]
-            if any(cells):
+            if any(cell.strip() for cell in cells):
                 yield line_number, cells
             line_number = reader.line_num + 1
     except csv.Error as error:
@@ -154,6 +155,14 @@ def _read_rows(
 
 
 def _select_cells(cells: list[str], indexes: Mapping[str, int], column_count: int) -> Row:
-    if any(cells[column_count:]):
+    if any(cell.strip() for cell in cells[column_count:]):
         raise RowError(f"the row has {len(cells)} cells and the header has {column_count}")
-    return {name: cells[index] if index < len(cells) else "" for name, index in indexes.items()}
+    padded_cells = cells + [""] * (column_count - len(cells))
+    return {name: padded_cells[index] for name, index in indexes.items()}
+
+
+def _trim_cells(row: Row, verbatim_names: set[str]) -> Row:
+    return {
+        name: cell if name in verbatim_names else " ".join(cell.split())
+        for name, cell in row.items()
+    }
