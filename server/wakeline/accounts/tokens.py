@@ -1,6 +1,6 @@
 """Bearer tokens: JWTs that name an account and are valid for as long as it exists."""
 
-import time
+from time import monotonic
 from uuid import UUID
 
 import jwt
@@ -29,7 +29,7 @@ class TokenAuthority:
 
     async def verify_token(self, token: str) -> UUID:
         """Return the token's account id, or raise `UnauthorizedError`."""
-        if time.monotonic() >= self._cache_expiry:
+        if monotonic() >= self._cache_expiry:
             self.clear_cache()
         cache = self._account_ids_by_token
         account_id = cache.get(token)
@@ -42,7 +42,7 @@ class TokenAuthority:
 
     def clear_cache(self) -> None:
         self._account_ids_by_token = {}
-        self._cache_expiry = time.monotonic() + CACHE_LIFETIME_SECONDS
+        self._cache_expiry = monotonic() + CACHE_LIFETIME_SECONDS
 
     def _decode_token(self, token: str) -> UUID:
         try:
