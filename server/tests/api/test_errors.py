@@ -3,11 +3,14 @@ import pytest
 from dev.processes import LOOPBACK_HOST, find_free_port
 
 
+@pytest.mark.parametrize(("method", "path"), [("POST", "/me/link-code"), ("GET", "/health")])
 @pytest.mark.parametrize(("name", "scheme"), [("DATABASE_URL", "mysql"), ("REDIS_URL", "redis")])
-def test_unreachable_backing_service_gives_503(client, override_settings, name, scheme):
+def test_unreachable_backing_service_gives_503(
+    client, override_settings, name, scheme, method, path
+):
     override_settings(**{name: f"{scheme}://{LOOPBACK_HOST}:{find_free_port()}"})
 
-    assert client.post("/me/link-code").status_code == 503
+    assert client.request(method, path).status_code == 503
 
 
 def test_lone_surrogate_gives_422(client):

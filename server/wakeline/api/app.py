@@ -12,6 +12,7 @@ from wakeline.accounts.tokens import TokenAuthority
 from wakeline.analytics.router import router as analytics_router
 from wakeline.api.authentication import AuthenticationMiddleware
 from wakeline.api.errors import add_exception_handlers
+from wakeline.api.health import router as health_router
 from wakeline.api.rate_limits import AccountRateLimit
 from wakeline.logs import configure_logging
 from wakeline.quotes.router import router as quotes_router
@@ -31,6 +32,7 @@ ROUTERS = [
     accounts_router,
     quotes_router,
     analytics_router,
+    health_router,
 ]
 
 
