@@ -133,6 +133,9 @@ const injectedRtkApi = api.injectEndpoints({
         body: queryArg.usageEventBatch,
       }),
     }),
+    getHealth: build.query<GetHealthApiResponse, GetHealthApiArg>({
+      query: () => ({url: `/health`}),
+    }),
   }),
   overrideExisting: false,
 });
@@ -219,6 +222,8 @@ export type RecordUsageEventsApiResponse = unknown;
 export type RecordUsageEventsApiArg = {
   usageEventBatch: UsageEventBatch;
 };
+export type GetHealthApiResponse = /** status 200 Successful Response */ Health;
+export type GetHealthApiArg = void;
 export type ShipStatus = 'underway' | 'docked' | 'anchored' | 'unknown';
 export type Ship = {
   /** The IMO number. */
@@ -484,6 +489,10 @@ export type UsageEventName =
 export type UsageEventBatch = {
   names: UsageEventName[];
 };
+export type Health = {
+  /** The age of the newest stored AIS position, or null if there is none */
+  feedAgeSeconds: number | null;
+};
 export const {
   useListShipsQuery,
   useListShipChangesQuery,
@@ -503,4 +512,5 @@ export const {
   useSubmitQuoteMutation,
   useRetryQuoteMutation,
   useRecordUsageEventsMutation,
+  useGetHealthQuery,
 } = injectedRtkApi;
