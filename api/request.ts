@@ -1,0 +1,34 @@
+import {
+  fetchBaseQuery,
+  type BaseQueryApi,
+  type FetchArgs,
+  type FetchBaseQueryError,
+} from '@reduxjs/toolkit/query';
+import type {ApiError} from './errors';
+
+export const REQUEST_TIMEOUT_MS = 8000;
+
+export type ApiResult = {data: unknown} | {error: ApiError};
+
+const classifyError = ({status}: FetchBaseQueryError): ApiError => {
+  if (typeof status !== 'number') {
+    return {kind: 'unreachable'};
+  }
+  if (status === 401) {
+    return {kind: 'unauthorized', status};
+  }
+  const isTemporary = status === 429 || status >= 500;
+  return {kind: isTemporary ? 'unavailable' : 'rejected', status};
+};
+
+export const sendRequest = async (
+  baseUrl: string,
+  request: FetchArgs,
+  queryApi: BaseQueryApi,
+): Promise<ApiResult> => {
+  const {data, error} = await fetchBaseQuery({
+    baseUrl,
+    timeout: REQUEST_TIMEOUT_MS,
+  })(request, queryApi, {});
+  return error ? {error: classifyError(error)} : {data};
+};

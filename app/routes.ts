@@ -1,0 +1,57 @@
+import type {ComponentType} from 'react';
+import type {ScreenOptions} from '../services/navigator';
+import type {RouteName, RouteParams} from '../services/routes';
+import {Checklist} from '../views/checklist/Checklist';
+import {Checklists} from '../views/checklists/Checklists';
+import {CruiseDetail} from '../views/cruise-detail/CruiseDetail';
+import {CruiseEditor} from '../views/cruise-editor/CruiseEditor';
+import {Favourites} from '../views/favourites/Favourites';
+import {Home} from '../views/home/Home';
+import {MapScreen} from '../views/map/MapScreen';
+import {More} from '../views/more/More';
+import {MyCruises} from '../views/my-cruises/MyCruises';
+import {Paywall} from '../views/paywall/Paywall';
+import {PortDetail} from '../views/port-detail/PortDetail';
+import {PortPicker} from '../views/port-picker/PortPicker';
+import {Ports} from '../views/ports/Ports';
+import {QuoteRequest} from '../views/quote-request/QuoteRequest';
+import {Search} from '../views/search/Search';
+import {ShipDetail} from '../views/ship-detail/ShipDetail';
+import {WidgetSettings} from '../views/widget-settings/WidgetSettings';
+
+interface Route<Params> extends ScreenOptions {
+  /** A getter, so that Metro's inline requires load the screen on first use. */
+  getComponent: () => ComponentType<Params>;
+}
+
+const ROOT: ScreenOptions = {presentation: 'root', hasTopBar: false};
+const PUSHED: ScreenOptions = {presentation: 'push', hasTopBar: true};
+const MODAL: ScreenOptions = {presentation: 'modal', hasTopBar: true};
+
+export const routes: {[Name in RouteName]: Route<RouteParams[Name]>} = {
+  Paywall: {...ROOT, hasDarkHeader: true, getComponent: () => Paywall},
+
+  Home: {...ROOT, getComponent: () => Home},
+  Map: {...ROOT, getComponent: () => MapScreen},
+  Ports: {...ROOT, getComponent: () => Ports},
+  MyCruises: {...ROOT, getComponent: () => MyCruises},
+  More: {...ROOT, getComponent: () => More},
+
+  Search: {...PUSHED, hasTopBar: false, getComponent: () => Search},
+  ShipDetail: {...PUSHED, getComponent: () => ShipDetail},
+
+  PortDetail: {...PUSHED, getComponent: () => PortDetail},
+  PortPicker: {...MODAL, getComponent: () => PortPicker},
+
+  Favourites: {...PUSHED, getComponent: () => Favourites},
+
+  CruiseEditor: {...MODAL, getComponent: () => CruiseEditor},
+  Checklists: {...PUSHED, getComponent: () => Checklists},
+  Checklist: {...PUSHED, getComponent: () => Checklist},
+
+  CruiseDetail: {...PUSHED, getComponent: () => CruiseDetail},
+
+  WidgetSettings: {...PUSHED, getComponent: () => WidgetSettings},
+
+  QuoteRequest: {...PUSHED, getComponent: () => QuoteRequest},
+};

@@ -1,0 +1,119 @@
+import type {PropsWithChildren, ReactNode} from 'react';
+import {
+  KeyboardAvoidingView,
+  Platform,
+  RefreshControl,
+  ScrollView,
+  useWindowDimensions,
+  View,
+  type ScrollViewProps,
+} from 'react-native';
+import {
+  useSafeAreaFrame,
+  useSafeAreaInsets,
+} from 'react-native-safe-area-context';
+import {SCREEN_MARGIN} from '../theme/theme';
+import {createThemedStyles, useTheme} from '../theme/useTheme';
+import {useScreen} from './navigation/useScreen';
+import {Text} from './Text';
+
+interface ScreenProps extends PropsWithChildren {
+  /** Stays at the bottom, above the home indicator and the keyboard. */
+  footer?: ReactNode;
+}
+
+/** Keeps its content clear of the system bars and the keyboard. */
+export const Screen = ({footer, children}: ScreenProps) => {
+  const styles = useStyles();
+  const {hasTopBar} = useScreen();
+  const insets = useSafeAreaInsets();
+  const barsHeight = useWindowDimensions().height - useSafeAreaFrame().height;
+  return (
+    <KeyboardAvoidingView
+      // Android resizes the screen itself.
+      behavior={Platform.OS === 'ios' ? 'padding' : undefined}
+      keyboardVerticalOffset={(hasTopBar ? barsHeight : 0) - insets.bottom}
+      style={styles.fill}>
+      <View
+        style={[
+          styles.fill,
+          {paddingTop: insets.top, paddingBottom: insets.bottom},
+        ]}>
+        <View style={styles.fill}>{children}</View>
+        {!!footer && <View style={styles.footer}>{footer}</View>}
+      </View>
+    </KeyboardAvoidingView>
+  );
+};
+
+interface ScrollContentProps extends ScrollViewProps {
+  /** Enables pull to refresh. */
+  onRefresh?: () => void;
+  isRefreshing?: boolean;
+}
+
+/** A scrolling column with the screen margin and the standard gap. */
+export const ScrollContent = ({
+  onRefresh,
+  isRefreshing = false,
+  contentContainerStyle,
+  ...props
+}: ScrollContentProps) => {
+  const styles = useStyles();
+  const {colors} = useTheme();
+  return (
+    <ScrollView
+      tabIndex={0}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={[styles.content, contentContainerStyle]}
+      refreshControl={
+        onRefresh && (
+          <RefreshControl
+            refreshing={isRefreshing}
+            onRefresh={onRefresh}
+            tintColor={colors.textMuted}
+          />
+        )
+      }
+      {...props}
+    />
+  );
+};
+
+/** A tab's large title; `children` are its icon buttons. */
+export const ScreenTitle = ({
+  title,
+  children,
+}: PropsWithChildren<{title: string}>) => {
+  const styles = useStyles();
+  return (
+    <View style={styles.titleRow}>
+      <Text
+        role="heading"
+        variant="screenTitle"
+        maxFontSizeMultiplier={1.4}
+        style={styles.fill}>
+        {title}
+      </Text>
+      {children}
+    </View>
+  );
+};
+
+const useStyles = createThemedStyles(({colors}) => ({
+  fill: {flex: 1},
+  content: {padding: SCREEN_MARGIN, paddingTop: 4, gap: 12},
+  footer: {
+    paddingHorizontal: SCREEN_MARGIN,
+    paddingVertical: 10,
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
+  },
+  titleRow: {
+    minHeight: 52,
+    paddingLeft: SCREEN_MARGIN + 4,
+    paddingRight: SCREEN_MARGIN - 6,
+    flexDirection: 'row',
+    alignItems: 'center',
+  },
+}));

@@ -1,0 +1,25 @@
+import {version} from '../../package.json';
+import type {Navigator} from '../../services/navigator';
+import type {Services} from '../../services/services';
+import {dialogs} from './dialogs';
+import {networkMonitor} from './networkMonitor';
+import {storage, tokenStore} from './storage';
+
+export const createPreviewServices = (navigator: Navigator): Services => ({
+  // vite.config.mts proxies this path to the server.
+  apiUrl: `${window.location.origin}/api`,
+  device: {
+    getAppVersion: () => version,
+    getTimeZone: () => Intl.DateTimeFormat().resolvedOptions().timeZone,
+    getLocaleUnits: () =>
+      window.navigator.language === 'en-US'
+        ? {temperature: 'fahrenheit', length: 'feet', clock: '12h'}
+        : {temperature: 'celsius', length: 'metres', clock: '24h'},
+  },
+  dialogs,
+  haptics: {playImpact: () => {}},
+  navigator,
+  networkMonitor,
+  storage,
+  tokenStore,
+});

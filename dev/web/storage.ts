@@ -1,0 +1,17 @@
+import type {KeyValueStorage, TokenStore} from '../../services/storage';
+
+const TOKEN_KEY = 'keychain:token';
+
+export const storage: KeyValueStorage = {
+  getItem: async key => localStorage.getItem(key),
+  setItem: async (key, value) => localStorage.setItem(key, value),
+  removeItem: async key => localStorage.removeItem(key),
+  getAllKeys: async () =>
+    Object.keys(localStorage).filter(key => key !== TOKEN_KEY),
+};
+
+export const tokenStore: TokenStore = {
+  getToken: () => storage.getItem(TOKEN_KEY),
+  setToken: token => storage.setItem(TOKEN_KEY, token),
+  clearToken: () => storage.removeItem(TOKEN_KEY),
+};

@@ -1,0 +1,43 @@
+import {format} from 'date-fns/format';
+import {parseISO} from 'date-fns/parseISO';
+import {formatInTimeZone} from 'date-fns-tz/formatInTimeZone';
+import type {Units} from './units';
+
+/** An ISO 8601 string with an offset, or epoch milliseconds. */
+export type Instant = string | number;
+
+const DATE_PATTERNS = {
+  /** 9 Feb */
+  dayMonth: 'd MMM',
+  /** 9 Feb 2027 */
+  dayMonthYear: 'd MMM yyyy',
+  /** Tue */
+  weekday: 'EEE',
+  /** Tue 9 Feb */
+  weekdayDayMonth: 'EEE d MMM',
+  /** Feb */
+  month: 'MMM',
+  /** February 2027 */
+  monthYear: 'MMMM yyyy',
+};
+
+export type DateStyle = keyof typeof DATE_PATTERNS;
+
+/** Formats a `YYYY-MM-DD` date. The result does not depend on any time zone. */
+export const formatDate = (date: string, style: DateStyle): string =>
+  format(parseISO(date), DATE_PATTERNS[style]);
+
+/** Returns the `YYYY-MM-DD` date of `instant` in `timeZone`. */
+export const getLocalDate = (instant: Instant, timeZone: string): string =>
+  formatInTimeZone(new Date(instant), timeZone, 'yyyy-MM-dd');
+
+export const formatClockTime = (
+  instant: Instant,
+  timeZone: string,
+  clock: Units['clock'],
+): string =>
+  formatInTimeZone(
+    new Date(instant),
+    timeZone,
+    clock === '24h' ? 'HH:mm' : 'h:mm aaa',
+  );

@@ -1,0 +1,25 @@
+import {createAsyncStorage} from '@react-native-async-storage/async-storage';
+import Config from 'react-native-config';
+import type {Services} from '../services/services';
+import {device, haptics, networkMonitor} from './device';
+import {dialogs} from './dialogs';
+import {createNativeNavigator} from './navigation/navigator';
+import {tokenStore} from './tokenStore';
+
+const getApiUrl = (): string => {
+  if (!Config.API_URL) {
+    throw new Error('API_URL is not set in .env; see .env.example.');
+  }
+  return Config.API_URL.replace(/\/$/, '');
+};
+
+export const createNativeServices = (): Services => ({
+  apiUrl: getApiUrl(),
+  device,
+  dialogs,
+  haptics,
+  navigator: createNativeNavigator(),
+  networkMonitor,
+  storage: createAsyncStorage('wakeline'),
+  tokenStore,
+});

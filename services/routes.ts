@@ -1,0 +1,49 @@
+type NoParams = Record<string, never>;
+
+/** The props that each screen is opened with. */
+export interface RouteParams {
+  Paywall: NoParams;
+
+  Home: NoParams;
+  Map: NoParams;
+  Ports: NoParams;
+  MyCruises: NoParams;
+  More: NoParams;
+
+  /** With `onSelect` the screen is a ship picker; `shipId` is null for a typed name. */
+  Search: {
+    onSelect?: (ship: {
+      shipId: string | null;
+      shipName: string;
+      line: string | null;
+    }) => void;
+  };
+  ShipDetail: {shipId: string};
+
+  PortDetail: {portId: string};
+  PortPicker: {title: string; onSelect: (portId: string) => void};
+
+  Favourites: NoParams;
+
+  /** Edits `cruiseId`, or creates a cruise that starts with the ship `shipId`. */
+  CruiseEditor: {cruiseId?: string; shipId?: string};
+  /** Shows the lists of `cruiseId`, or all lists. */
+  Checklists: {cruiseId?: string};
+  Checklist: {listId: string};
+
+  CruiseDetail: {cruiseId: string};
+
+  WidgetSettings: NoParams;
+
+  QuoteRequest: NoParams;
+}
+
+export type RouteName = keyof RouteParams;
+export type TabName = 'Home' | 'Map' | 'Ports' | 'MyCruises' | 'More';
+
+/** A route name with its params, which may be left out when none is required. */
+export type RouteArguments<Name extends RouteName = RouteName> = {
+  [Key in Name]: NoParams extends RouteParams[Key]
+    ? [name: Key, params?: RouteParams[Key]]
+    : [name: Key, params: RouteParams[Key]];
+}[Name];

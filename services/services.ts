@@ -1,0 +1,17 @@
+import type {Device, Haptics, NetworkMonitor} from './device';
+import type {Dialogs} from './dialogs';
+import type {Navigator} from './navigator';
+import type {KeyValueStorage, TokenStore} from './storage';
+
+/** Everything that only a phone provides. An entry point passes these to `startApp`. */
+export interface Services {
+  /** The server's base URL, without a trailing slash. */
+  apiUrl: string;
+  device: Device;
+  dialogs: Dialogs;
+  haptics: Haptics;
+  navigator: Navigator;
+  networkMonitor: NetworkMonitor;
+  storage: KeyValueStorage;
+  tokenStore: TokenStore;
+}

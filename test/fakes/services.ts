@@ -1,0 +1,31 @@
+import type {Navigator} from '../../services/navigator';
+import type {Services} from '../../services/services';
+import {createFakeDialogs} from './dialogs';
+import {createFakeNetworkMonitor} from './networkMonitor';
+import {createMemoryStorage, createMemoryTokenStore} from './storage';
+
+/** `navigator` may be left out when no screen is mounted. */
+export const createFakeServices = (
+  apiUrl: string,
+  navigator = {} as Navigator,
+) =>
+  ({
+    apiUrl,
+    device: {
+      getAppVersion: () => '1.0.0',
+      getTimeZone: (): string => 'UTC',
+      getLocaleUnits: (): ReturnType<Services['device']['getLocaleUnits']> => ({
+        temperature: 'celsius',
+        length: 'metres',
+        clock: '24h',
+      }),
+    },
+    dialogs: createFakeDialogs(),
+    haptics: {playImpact: () => {}},
+    navigator,
+    networkMonitor: createFakeNetworkMonitor(),
+    storage: createMemoryStorage(),
+    tokenStore: createMemoryTokenStore(),
+  }) satisfies Services;
+
+export type FakeServices = ReturnType<typeof createFakeServices>;

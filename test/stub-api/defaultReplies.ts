@@ -1,0 +1,9 @@
+import type {CreateAccountApiResponse} from '../../api/generated';
+import type {Replies} from './server';
+
+export const defaultReplies: Replies = {
+  'POST /accounts': {
+    token: 'stub-token',
+    userId: '00000000-0000-4000-8000-000000000001',
+  } satisfies CreateAccountApiResponse,
+};

@@ -1,0 +1,7 @@
+import {Screen, ScreenTitle} from '../../components/Screen';
+
+export const Checklist = () => (
+  <Screen>
+    <ScreenTitle title="Checklist" />
+  </Screen>
+);

@@ -1,0 +1,7 @@
+import {Screen, ScreenTitle} from '../../components/Screen';
+
+export const CruiseDetail = () => (
+  <Screen>
+    <ScreenTitle title="CruiseDetail" />
+  </Screen>
+);

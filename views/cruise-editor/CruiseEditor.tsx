@@ -1,0 +1,7 @@
+import {Screen, ScreenTitle} from '../../components/Screen';
+
+export const CruiseEditor = () => (
+  <Screen>
+    <ScreenTitle title="CruiseEditor" />
+  </Screen>
+);

@@ -1,0 +1,7 @@
+import {Screen, ScreenTitle} from '../../components/Screen';
+
+export const Favourites = () => (
+  <Screen>
+    <ScreenTitle title="Favourites" />
+  </Screen>
+);

@@ -1,0 +1,7 @@
+import {Screen, ScreenTitle} from '../../components/Screen';
+
+export const MapScreen = () => (
+  <Screen>
+    <ScreenTitle title="Map" />
+  </Screen>
+);

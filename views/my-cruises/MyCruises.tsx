@@ -1,0 +1,7 @@
+import {Screen, ScreenTitle} from '../../components/Screen';
+
+export const MyCruises = () => (
+  <Screen>
+    <ScreenTitle title="MyCruises" />
+  </Screen>
+);

@@ -1,0 +1,7 @@
+import {Screen, ScreenTitle} from '../../components/Screen';
+
+export const PortPicker = () => (
+  <Screen>
+    <ScreenTitle title="PortPicker" />
+  </Screen>
+);

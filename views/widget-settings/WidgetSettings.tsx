@@ -1,0 +1,7 @@
+import {Screen, ScreenTitle} from '../../components/Screen';
+
+export const WidgetSettings = () => (
+  <Screen>
+    <ScreenTitle title="WidgetSettings" />
+  </Screen>
+);
