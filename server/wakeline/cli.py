@@ -7,6 +7,7 @@ from typing import Annotated
 import typer
 from pydantic import ValidationError
 
+from wakeline.imports.commands import run_import_command
 from wakeline.ingest.commands import inspect_port_calls, inspect_ships, load_catalog, run_ingest
 from wakeline.logs import configure_logging
 from wakeline.settings import ApiSettings, get_settings
@@ -20,6 +21,7 @@ cli = typer.Typer(
     pretty_exceptions_enable=False,
 )
 cli.command("ingest")(run_ingest)
+cli.command("import")(run_import_command)
 
 catalog_cli = typer.Typer(help="Manage the packaged catalog.", no_args_is_help=True)
 catalog_cli.command("load")(load_catalog)

@@ -4,6 +4,7 @@ from datetime import timedelta
 from typing import Any
 
 from celery import Celery
+from celery.schedules import crontab
 
 from wakeline.redis_client import REDIS_TIMEOUT_SECONDS, build_redis_key
 from wakeline.settings import get_settings
@@ -11,11 +12,22 @@ from wakeline.settings import get_settings
 WEATHER_REFRESH_INTERVAL = timedelta(minutes=10)
 
 TASK_MODULES = [
+    "wakeline.imports.tasks",
     "wakeline.weather.tasks",
     "wakeline.quotes.tasks",
 ]
 
 BEAT_SCHEDULE: dict[str, dict[str, Any]] = {
+    "import-port-index": {
+        "task": "wakeline.imports.tasks.import_port_index",
+        "schedule": crontab(hour=3, minute=0),
+        "options": {"expires": 3600},
+    },
+    "run-periodic-imports": {
+        "task": "wakeline.imports.tasks.run_periodic_imports",
+        "schedule": crontab(hour="*/6", minute=30),
+        "options": {"expires": 3600},
+    },
     "refresh-weather": {
         "task": "wakeline.weather.tasks.refresh_weather",
         "schedule": WEATHER_REFRESH_INTERVAL,

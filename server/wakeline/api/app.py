@@ -15,6 +15,7 @@ from wakeline.api.errors import add_exception_handlers
 from wakeline.api.health import router as health_router
 from wakeline.api.rate_limits import AccountRateLimit
 from wakeline.logs import configure_logging
+from wakeline.ports.router import router as ports_router
 from wakeline.quotes.router import router as quotes_router
 from wakeline.settings import ApiSettings
 from wakeline.ships.router import router as ships_router
@@ -27,6 +28,7 @@ DEFAULT_MAX_BODY_BYTES = 16 * 1024
 # Matched in order, so the most requested routers come first.
 ROUTERS = [
     ships_router,
+    ports_router,
     weather_router,
     sync_router,
     accounts_router,

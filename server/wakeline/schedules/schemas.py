@@ -8,6 +8,8 @@ from pydantic import Field
 
 from wakeline.schemas import ApiModel
 
+CallKind = Literal["arrival", "departure"]
+
 
 class CallSource(StrEnum):
     """Where a call's time comes from."""
@@ -24,7 +26,7 @@ class PortEvent(ApiModel):
     port_id: str
     ship_id: str
     ship_name: str
-    kind: Literal["arrival", "departure"]
+    kind: CallKind
     time: datetime
     actual: bool
     source: CallSource
