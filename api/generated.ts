@@ -47,6 +47,22 @@ const injectedRtkApi = api.injectEndpoints({
         },
       }),
     }),
+    listPorts: build.query<ListPortsApiResponse, ListPortsApiArg>({
+      query: () => ({url: `/ports`}),
+    }),
+    getPortCalls: build.query<GetPortCallsApiResponse, GetPortCallsApiArg>({
+      query: queryArg => ({
+        url: `/ports/${encodeURIComponent(String(queryArg.portId))}/calls`,
+      }),
+    }),
+    listPortWebcams: build.query<
+      ListPortWebcamsApiResponse,
+      ListPortWebcamsApiArg
+    >({
+      query: queryArg => ({
+        url: `/ports/${encodeURIComponent(String(queryArg.portId))}/webcams`,
+      }),
+    }),
     getWeather: build.query<GetWeatherApiResponse, GetWeatherApiArg>({
       query: queryArg => ({
         url: `/weather`,
@@ -174,6 +190,18 @@ export type GetShipTrackApiArg = {
   from?: string | null;
   to?: string | null;
 };
+export type ListPortsApiResponse = /** status 200 Successful Response */ Port[];
+export type ListPortsApiArg = void;
+export type GetPortCallsApiResponse =
+  /** status 200 Successful Response */ PortCalls;
+export type GetPortCallsApiArg = {
+  portId: string;
+};
+export type ListPortWebcamsApiResponse =
+  /** status 200 Successful Response */ Webcam[];
+export type ListPortWebcamsApiArg = {
+  portId: string;
+};
 export type GetWeatherApiResponse =
   /** status 200 Successful Response */ Weather;
 export type GetWeatherApiArg = {
@@ -282,6 +310,81 @@ export type TrackPoint = {
 };
 export type Track = {
   points: TrackPoint[];
+};
+export type Region =
+  | 'caribbean'
+  | 'bahamas-bermuda'
+  | 'us-east-gulf'
+  | 'canada-new-england'
+  | 'alaska'
+  | 'pacific-coast'
+  | 'mexico-central-america'
+  | 'south-america'
+  | 'mediterranean'
+  | 'western-europe'
+  | 'british-isles'
+  | 'northern-europe'
+  | 'arctic'
+  | 'africa'
+  | 'middle-east'
+  | 'asia'
+  | 'australia-new-zealand'
+  | 'pacific-islands'
+  | 'antarctica';
+export type Port = {
+  /** The UN/LOCODE, else `X-<SLUG>` or `WPI-<number>`. */
+  id: string;
+  name: string;
+  aliases: string[];
+  country: string;
+  countryCode: string;
+  region: Region;
+  lat: number;
+  lon: number;
+  timeZone: string;
+  terminals: string[];
+  /** 3 major hub, 2 regular, 1 occasional, 0 no known calls. */
+  cruiseTier: number;
+};
+export type CallSource = 'observed' | 'schedule' | 'aisEta' | 'usualStay';
+export type PortEvent = {
+  portId: string;
+  shipId: string;
+  shipName: string;
+  kind: 'arrival' | 'departure';
+  time: string;
+  actual: boolean;
+  source: CallSource;
+  /** The port an arrival comes from. */
+  origin: string | null;
+};
+export type DockedShip = {
+  shipId: string;
+  shipName: string;
+  passengerCapacity: number | null;
+  /** The time of the ship's last position. */
+  updatedAt: string;
+  /** Null when the arrival was not observed. */
+  since: string | null;
+  /** The expected departure. */
+  departure: PortEvent | null;
+};
+export type PortCalls = {
+  docked: DockedShip[];
+  /** The next 48 hours, soonest first. */
+  expected: PortEvent[];
+  /** Actual calls, newest first. */
+  recent: PortEvent[];
+};
+export type WebcamKind = 'hls' | 'image' | 'page';
+export type Webcam = {
+  id: string;
+  portId: string;
+  title: string;
+  streamUrl: string;
+  kind: WebcamKind;
+  /** Seconds between reloads of an `image` webcam. */
+  refreshSec: number;
 };
 export type Weather = {
   /** Latitude of the grid cell's centre. */
@@ -434,26 +537,6 @@ export type LinkCode = {
 export type RecoveryCode = {
   code: string;
 };
-export type Region =
-  | 'caribbean'
-  | 'bahamas-bermuda'
-  | 'us-east-gulf'
-  | 'canada-new-england'
-  | 'alaska'
-  | 'pacific-coast'
-  | 'mexico-central-america'
-  | 'south-america'
-  | 'mediterranean'
-  | 'western-europe'
-  | 'british-isles'
-  | 'northern-europe'
-  | 'arctic'
-  | 'africa'
-  | 'middle-east'
-  | 'asia'
-  | 'australia-new-zealand'
-  | 'pacific-islands'
-  | 'antarctica';
 export type Budget = 'low' | 'mid' | 'high' | 'luxury';
 export type QuoteStatus = 'queued' | 'sent' | 'failed';
 export type Quote = {
@@ -500,6 +583,9 @@ export const {
   useGetShipQuery,
   useListShipCallsQuery,
   useGetShipTrackQuery,
+  useListPortsQuery,
+  useGetPortCallsQuery,
+  useListPortWebcamsQuery,
   useGetWeatherQuery,
   useSyncRowsMutation,
   useCreateAccountMutation,
