@@ -5,7 +5,7 @@ from dataclasses import asdict, dataclass
 
 @dataclass(slots=True)
 class StreamCounts:
-    """Totals since start. Single sentences of untracked vessels are never validated."""
+    """Totals since start. Most lines of untracked vessels are never validated."""
 
     lines: int = 0
     reports: int = 0

@@ -8,6 +8,8 @@ from wakeline.ais.sentences import Sentence
 MAX_PENDING_MESSAGES = 256
 # The fragments of a message are transmitted within a fraction of a second.
 FRAGMENT_TIMEOUT_S = 2
+# The same limit in messages, for a log without times.
+MAX_RIVAL_DISTANCE = 4
 # These payload characters hold the message type and the MMSI.
 SENDER_PREFIX_LENGTH = 7
 
@@ -18,6 +20,7 @@ MessageKey = tuple[int, bytes, bytes | None]
 class PendingMessage:
     fragments: list[Sentence]
     received_at: int
+    message_index: int
     is_ambiguous: bool
 
 
@@ -27,6 +30,7 @@ class FragmentAssembler:
     def __init__(self, counts: StreamCounts) -> None:
         self._counts = counts
         self._pending: dict[MessageKey, PendingMessage] = {}
+        self._message_count = 0
 
     def add_fragment(self, fragment: Sentence, now: int) -> Sentence | None:
         """Return the whole message, with the first fragment's tags, once it is complete."""
@@ -53,15 +57,19 @@ class FragmentAssembler:
     def _start_message(self, key: MessageKey, fragment: Sentence, received_at: int) -> None:
         # With two senders in progress under one key, a continuation could belong to either.
         rival = self._pending.get(key)
+        self._message_count += 1
         is_ambiguous = (
             rival is not None
             and abs(received_at - rival.received_at) <= FRAGMENT_TIMEOUT_S
+            and self._message_count - rival.message_index <= MAX_RIVAL_DISTANCE
             and not rival.fragments[0].payload.startswith(fragment.payload[:SENDER_PREFIX_LENGTH])
         )
         self._drop_message(key)
         if len(self._pending) >= MAX_PENDING_MESSAGES:
             self._drop_message(next(iter(self._pending)))
-        self._pending[key] = PendingMessage([fragment], received_at, is_ambiguous)
+        self._pending[key] = PendingMessage(
+            [fragment], received_at, self._message_count, is_ambiguous
+        )
 
     def _drop_message(self, key: MessageKey) -> None:
         if pending := self._pending.pop(key, None):

@@ -15,6 +15,7 @@ from wakeline.ais.messages import PAYLOAD_ALPHABET, POSITION_TYPES, VOYAGE_TYPE
 
 Bytes = NDArray[np.uint8]
 Integers = NDArray[np.int64]
+Mask = NDArray[np.bool_]
 
 # A sentence is `!AIVDM,<fragment count>,<fragment number>,<sequence id>,<channel>,<payload>,...`.
 FRAGMENT_COUNT_OFFSET = len("!AIVDM,")
@@ -22,20 +23,22 @@ FRAGMENT_NUMBER_OFFSET = len("!AIVDM,1,")
 COMMAS_BEFORE_PAYLOAD = 5
 MMSI_FIRST_BIT = 8
 IMO_FIRST_BIT = 40
+# How many other multi-sentence messages may be interleaved with a tracked ship's, on each side.
+INTERLEAVED_MESSAGE_COUNT = 6
 
 SEXTET_BY_CHARACTER = np.zeros(256, dtype=np.int64)
 SEXTET_BY_CHARACTER[list(PAYLOAD_ALPHABET)] = range(64)
 
 
 class LineFilter:
-    """Passes the reports of tracked ships, and all fragments, as only the first has an MMSI."""
+    """Passes the reports of tracked ships, and the fragments that may belong to them."""
 
     def __init__(self, counts: StreamCounts) -> None:
         self._counts = counts
         self.set_ships(mmsis=(), imos=())
 
     def set_ships(self, mmsis: Iterable[int], imos: Iterable[int]) -> None:
-        self._mmsis = np.fromiter(mmsis, dtype=np.int64)
+        self.mmsis = set(mmsis)
         self._imos = np.fromiter(imos, dtype=np.int64)
 
     def select_lines(self, block: bytes) -> list[bytes]:
@@ -50,10 +53,13 @@ class LineFilter:
         # A known IMO number may announce a new MMSI, whose positions follow in this block.
         is_voyage = is_first & (message_types == VOYAGE_TYPE)
         imos = _read_identifiers(data, payloads[is_voyage], IMO_FIRST_BIT)
-        self._mmsis = np.union1d(self._mmsis, mmsis[is_voyage][np.isin(imos, self._imos)])
+        self.mmsis.update(mmsis[is_voyage][np.isin(imos, self._imos)].tolist())
 
         is_report = is_voyage | np.isin(message_types, POSITION_TYPES)
-        is_selected = is_fragment | (is_report & np.isin(mmsis, self._mmsis))
+        is_selected = is_report & np.isin(mmsis, np.fromiter(self.mmsis, dtype=np.int64))
+        is_selected[is_fragment] = _select_fragments(
+            is_first[is_fragment], is_selected[is_fragment]
+        )
         bounds = zip(starts[is_selected].tolist(), ends[is_selected].tolist(), strict=True)
         return [block[start:end] for start, end in bounds]
 
@@ -69,6 +75,17 @@ class LineFilter:
         self._counts.oversized_lines += int(is_oversized.sum())
         self._counts.malformed_lines += int((~is_sentence & ~is_oversized).sum())
         return starts[is_sentence], marks[is_sentence], payloads[is_sentence], ends[is_sentence]
+
+
+def _select_fragments(is_first: Mask, is_tracked: Mask) -> Mask:
+    """Select the fragments near a tracked first fragment, as only that one has an MMSI.
+
+    Those near the block's edges pass too, since a message may span two blocks.
+    """
+    message_indexes = np.cumsum(is_first)
+    anchors = np.append(message_indexes[is_tracked], [0, is_first.sum()])
+    window = np.arange(-INTERLEAVED_MESSAGE_COUNT, INTERLEAVED_MESSAGE_COUNT + 1)
+    return np.isin(message_indexes, np.add.outer(anchors, window))
 
 
 def _find_occurrences(data: Bytes, character: str, origins: Integers, ordinal: int) -> Integers:

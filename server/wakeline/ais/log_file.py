@@ -11,7 +11,7 @@ from rich.progress import Progress
 
 from wakeline.ais.sentences import ChecksumError, MalformedLineError, parse_sentence
 
-CHUNK_BYTES = 512 * 1024
+CHUNK_BYTES = 1024 * 1024
 GZIP_MAGIC = b"\x1f\x8b"
 
 

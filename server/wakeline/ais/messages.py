@@ -1,7 +1,7 @@
 """Decoding of AIS message types 1, 2, 3, 5 and 27, as laid out in ITU-R M.1371."""
 
 import string
-from binascii import a2b_base64
+from binascii import a2b_base64, b2a_base64
 from dataclasses import dataclass
 
 from wakeline.ais.eta import resolve_eta
@@ -16,7 +16,8 @@ MIN_BIT_COUNT_BY_TYPE = {1: 168, 2: 168, 3: 168, VOYAGE_TYPE: 420, LONG_RANGE_TY
 PAYLOAD_ALPHABET = bytes([*range(48, 88), *range(96, 120)])
 BASE64_ALPHABET = (string.ascii_uppercase + string.ascii_lowercase + string.digits + "+/").encode()
 PAYLOAD_TO_BASE64 = bytes.maketrans(PAYLOAD_ALPHABET, BASE64_ALPHABET)
-TEXT_ALPHABET = bytes([*range(64, 96), *range(32, 64)]).decode()
+BASE64_TO_TEXT = bytes.maketrans(BASE64_ALPHABET, bytes([*range(64, 96), *range(32, 64)]))
+TEXT_BIT_COUNT = 120
 
 
 class TruncatedPayloadError(ValueError):
@@ -68,10 +69,10 @@ class BitFields:
         value = self.read_unsigned(start, width)
         return value - (1 << width) if value >> (width - 1) else value
 
-    def read_text(self, start: int, width: int) -> str:
-        """Return six-bit text up to the first `@`, which is the padding character."""
-        offsets = range(start, start + width, 6)
-        text = "".join([TEXT_ALPHABET[self.read_unsigned(offset, 6)] for offset in offsets])
+    def read_text(self, start: int) -> str:
+        """Return 20 six-bit characters, up to the first `@`, which is the padding character."""
+        packed = self.read_unsigned(start, TEXT_BIT_COUNT).to_bytes(TEXT_BIT_COUNT // 8)
+        text = b2a_base64(packed, newline=False).translate(BASE64_TO_TEXT).decode()
         return text.partition("@")[0].strip()
 
 
@@ -127,9 +128,9 @@ def _decode_voyage(fields: BitFields, time: int) -> VoyageReport:
         mmsi=fields.read_unsigned(8, 30),
         time=time,
         imo=fields.read_unsigned(40, 30),
-        name=fields.read_text(112, 120),
+        name=fields.read_text(112),
         length_m=fields.read_unsigned(240, 9) + fields.read_unsigned(249, 9),
-        destination=fields.read_text(302, 120) or None,
+        destination=fields.read_text(302) or None,
         eta=resolve_eta(
             month=fields.read_unsigned(274, 4),
             day=fields.read_unsigned(278, 5),

@@ -30,7 +30,8 @@ class NmeaReader:
         reports = []
         for line in self._filter.select_lines(self._buffer.extract_block(chunk)):
             try:
-                if report := self._read_report(line, now):
+                report = self._read_report(line, now)
+                if report and report.mmsi in self._filter.mmsis:
                     reports.append(report)
             except MalformedLineError:
                 self._counts.malformed_lines += 1

@@ -6,14 +6,14 @@ from wakeline.ais.messages import PositionReport
 from wakeline.geo import compute_distance_km
 from wakeline.port_calls.stays import MAX_RECEPTION_GAP_S, Stay
 from wakeline.ports.locator import PortLocator
-from wakeline.ships.status import NAVIGATION_SECURED, STOPPED_BELOW_KN, UNDERWAY_FROM_KN
+from wakeline.ships.status import NAVIGATION_SECURED, UNDERWAY_FROM_KN
 
 DOCKED_RADIUS_KM = 2.0
 # A berth can lie 9 km from the port's point in a directory.
 PORT_RADIUS_KM = 12.0
 
-# Within this distance of where it last stopped, a ship is still manoeuvring at its berth.
-EXIT_RADIUS_KM = 1.0
+# Within this distance of where it last stopped, a ship may still be turning or shifting berth.
+EXIT_RADIUS_KM = 2.0
 # Off a tender port that is too deep to anchor in, a ship drifts further, but slowly.
 DRIFT_RADIUS_KM = 5.0
 
@@ -50,8 +50,8 @@ class Stop:
 
 
 def has_stop_ended(stop: Stop, report: PositionReport, speed_kn: float | None) -> bool:
-    is_drifting = speed_kn is not None and STOPPED_BELOW_KN <= speed_kn < UNDERWAY_FROM_KN
-    radius_km = DRIFT_RADIUS_KM if is_drifting else EXIT_RADIUS_KM
+    is_slow = speed_kn is not None and speed_kn < UNDERWAY_FROM_KN
+    radius_km = DRIFT_RADIUS_KM if is_slow else EXIT_RADIUS_KM
     return (
         compute_distance_km(stop.lat, stop.lon, report.lat, report.lon) > radius_km
         or report.time - stop.last_stopped_at > MAX_RECEPTION_GAP_S
