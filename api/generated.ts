@@ -292,7 +292,7 @@ export type ValidationError = {
   ctx?: object;
 };
 export type HttpValidationError = {
-  detail?: ValidationError[];
+  detail?: ValidationError[] | string;
 };
 export type PortCall = {
   portId: string;
