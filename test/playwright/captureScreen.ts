@@ -1,0 +1,38 @@
+import AxeBuilder from '@axe-core/playwright';
+import {expect, test, type Page} from '@playwright/test';
+
+const ANIMATION_DURATION_MS = 500;
+
+const findAccessibilityViolations = async (page: Page): Promise<string[]> => {
+  const {violations} = await new AxeBuilder({page})
+    // Webcam pages belong to other sites.
+    .options({iframes: false})
+    .withTags(['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa'])
+    .analyze();
+  return violations.flatMap(({id, nodes}) =>
+    nodes.map(
+      node => `${id}: ${node.html.slice(0, 160)} ${node.failureSummary}`,
+    ),
+  );
+};
+
+/** Saves the screen in light and dark to out/screenshots, and checks its accessibility in both. */
+export const captureScreen = async (
+  page: Page,
+  name: string,
+): Promise<void> => {
+  const project = test.info().project.name;
+  if (project === 'large-text') {
+    await page.addStyleTag({content: 'body {text-size-adjust: 200%}'});
+  }
+  for (const colorScheme of ['dark', 'light'] as const) {
+    await page.emulateMedia({colorScheme});
+    await page.waitForTimeout(ANIMATION_DURATION_MS);
+    await page.screenshot({
+      path: `out/screenshots/${project}/${name}-${colorScheme}.png`,
+    });
+    expect
+      .soft(await findAccessibilityViolations(page), `${name}, ${colorScheme}`)
+      .toEqual([]);
+  }
+};
