@@ -11,12 +11,14 @@ import type {Services} from '../services/services';
 import type {KeyValueStorage} from '../services/storage';
 import {lifecycleSlice} from './lifecycle';
 import {persistSlice} from './persistence/persistSlice';
+import {portsSlice} from './ports';
 import {settingsSlice} from './settings';
 
 const createRootReducer = (storage: KeyValueStorage) =>
   combineReducers({
     api: baseApi.reducer,
     lifecycle: lifecycleSlice.reducer,
+    ports: persistSlice(portsSlice, storage, {version: 1}),
     settings: persistSlice(settingsSlice, storage, {version: 1}),
   });
 

@@ -1,6 +1,7 @@
 import type {BackgroundTask} from '../context';
 import {startLifecycleEvents} from './lifecycleEvents';
 import {startNativeTheme} from './nativeTheme';
+import {startPortsRefresh} from './portsRefresh';
 import {startRootNavigation} from './rootNavigation';
 
 /** Started in this order, once the stored state has loaded. */
@@ -8,4 +9,5 @@ export const backgroundTasks: BackgroundTask[] = [
   startLifecycleEvents,
   startNativeTheme,
   startRootNavigation,
+  startPortsRefresh,
 ];

@@ -1,7 +1,9 @@
 import type {CreateAccountApiResponse} from '../../api/generated';
+import {portReplies} from './ports';
 import type {Replies} from './server';
 
 export const defaultReplies: Replies = {
+  ...portReplies,
   'POST /accounts': {
     token: 'stub-token',
     userId: '00000000-0000-4000-8000-000000000001',

@@ -1,0 +1,30 @@
+import {isAnyOf} from '@reduxjs/toolkit';
+import {millisecondsInDay} from 'date-fns/constants';
+import {api} from '../../api/generated';
+import {appForegrounded, connectionRestored} from '../../store/lifecycle';
+import {addAppListener} from '../../store/listeners';
+import {selectPortsRefreshedAt} from '../../store/ports';
+import type {BackgroundTask} from '../context';
+
+/** Downloads the port directory once a day: at launch, in the foreground or on reconnection. */
+export const startPortsRefresh: BackgroundTask = ({store}) => {
+  const refreshIfDue = () => {
+    const refreshedAt = selectPortsRefreshedAt(store.getState()) ?? 0;
+    // The absolute value covers a clock that was set back.
+    if (Math.abs(Date.now() - refreshedAt) >= millisecondsInDay) {
+      store.dispatch(
+        api.endpoints.listPorts.initiate(undefined, {
+          subscribe: false,
+          forceRefetch: true,
+        }),
+      );
+    }
+  };
+  refreshIfDue();
+  return store.dispatch(
+    addAppListener({
+      matcher: isAnyOf(appForegrounded, connectionRestored),
+      effect: refreshIfDue,
+    }),
+  );
+};

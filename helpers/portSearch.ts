@@ -1,0 +1,92 @@
+import {normalizeText} from './normalizeText';
+
+interface SearchablePort {
+  id: string;
+  name: string;
+  aliases: string[];
+  country: string;
+  cruiseTier: number;
+}
+
+/** Each text starts with a space, so that " word" finds the start of any word. */
+export interface PortIndexEntry<Port extends SearchablePort> {
+  port: Port;
+  /** The name, then the aliases. */
+  namesText: string;
+  /** The names, the country and the id. */
+  fullText: string;
+}
+
+const normalizePortText = (text: string): string =>
+  ` ${normalizeText(text)}`.replace(/ sainte?\b/g, ' st');
+
+const compareTexts = (first: string, second: string): number =>
+  first < second ? -1 : Number(first > second);
+
+/** Indexes `ports` with the major cruise ports first, then by name. */
+export const createPortIndex = <Port extends SearchablePort>(
+  ports: readonly Port[],
+): PortIndexEntry<Port>[] =>
+  ports
+    .map(port => {
+      const namesText = [port.name, ...port.aliases]
+        .map(normalizePortText)
+        .join(' |');
+      const otherText = normalizePortText(`${port.country} ${port.id}`);
+      return {port, namesText, fullText: `${namesText} |${otherText}`};
+    })
+    .sort(
+      (first, second) =>
+        second.port.cruiseTier - first.port.cruiseTier ||
+        compareTexts(first.namesText, second.namesText),
+    );
+
+/** Moves the ports with most ships to the front, and keeps the order of the others. */
+export const sortByShipCount = <Port extends SearchablePort>(
+  index: readonly PortIndexEntry<Port>[],
+  shipCounts: ReadonlyMap<string, number>,
+): PortIndexEntry<Port>[] => {
+  const getCount = ({port}: PortIndexEntry<Port>) =>
+    shipCounts.get(port.id) ?? 0;
+  const isBusyCruisePort = (entry: PortIndexEntry<Port>) =>
+    entry.port.cruiseTier > 0 && getCount(entry) > 0;
+  return [
+    ...index
+      .filter(isBusyCruisePort)
+      .sort((first, second) => getCount(second) - getCount(first)),
+    ...index.filter(entry => !isBusyCruisePort(entry)),
+  ];
+};
+
+/**
+ * Returns the ports that match `query`, in three groups, each in index order:
+ * cruise ports by name, then any port by the starts of its words, then names
+ * that only contain the query.
+ */
+export const searchPorts = <Port extends SearchablePort>(
+  index: readonly PortIndexEntry<Port>[],
+  query: string,
+): Port[] => {
+  const phrase = normalizePortText(query);
+  const fragment = phrase.trim();
+  if (fragment === '') {
+    return index.map(entry => entry.port);
+  }
+  // "sain" is on its way to "saint", which the index spells "st".
+  const wordStarts = fragment
+    .split(' ')
+    .map(word => (word === 'sain' ? ' st' : ` ${word}`));
+  const nameMatches: Port[] = [];
+  const wordMatches: Port[] = [];
+  const fragmentMatches: Port[] = [];
+  for (const {port, namesText, fullText} of index) {
+    if (port.cruiseTier > 0 && namesText.includes(phrase)) {
+      nameMatches.push(port);
+    } else if (wordStarts.every(wordStart => fullText.includes(wordStart))) {
+      wordMatches.push(port);
+    } else if (namesText.includes(fragment)) {
+      fragmentMatches.push(port);
+    }
+  }
+  return [...nameMatches, ...wordMatches, ...fragmentMatches];
+};
