@@ -3,6 +3,8 @@ import Config from 'react-native-config';
 import type {Services} from '../services/services';
 import {device, haptics, networkMonitor} from './device';
 import {dialogs} from './dialogs';
+import {deviceLocation} from './location';
+import {googleMap} from './map';
 import {createNativeNavigator} from './navigation/navigator';
 import {tokenStore} from './tokenStore';
 
@@ -18,6 +20,8 @@ export const createNativeServices = (): Services => ({
   device,
   dialogs,
   haptics,
+  location: deviceLocation,
+  map: googleMap,
   navigator: createNativeNavigator(),
   networkMonitor,
   storage: createAsyncStorage('wakeline'),

@@ -7,7 +7,7 @@ import {SHIP_COLORS} from '../helpers/lineColors';
 import {SHIP_MARKER, SHIP_OUTLINE, SHIP_SHAPES} from '../helpers/shipShapes';
 
 const OUTPUT_DIRECTORY = 'assets/markers';
-const PIXEL_RATIOS = [2, 3];
+const PIXEL_RATIOS = [1, 2, 3];
 
 const createSvg = (path: string, color: string, isSelected: boolean) => {
   const {size, selectedScale, haloOpacity} = SHIP_MARKER;
@@ -25,7 +25,8 @@ const writeImages = (name: string, svg: string) => {
     const png = new Resvg(svg, {fitTo, font: {loadSystemFonts: false}})
       .render()
       .asPng();
-    writeFileSync(`${OUTPUT_DIRECTORY}/${name}@${pixelRatio}x.png`, png);
+    const suffix = pixelRatio === 1 ? '' : `@${pixelRatio}x`;
+    writeFileSync(`${OUTPUT_DIRECTORY}/${name}${suffix}.png`, png);
   }
 };
 

@@ -1,5 +1,7 @@
 import type {Device, Haptics, NetworkMonitor} from './device';
 import type {Dialogs} from './dialogs';
+import type {LocationProvider} from './location';
+import type {MapRenderer} from './map';
 import type {Navigator} from './navigator';
 import type {KeyValueStorage, TokenStore} from './storage';
 
@@ -10,6 +12,8 @@ export interface Services {
   device: Device;
   dialogs: Dialogs;
   haptics: Haptics;
+  location: LocationProvider;
+  map: MapRenderer;
   navigator: Navigator;
   networkMonitor: NetworkMonitor;
   storage: KeyValueStorage;

@@ -9,6 +9,7 @@ import {baseApi, type Dependencies} from '../api/baseApi';
 import {createSession} from '../api/session';
 import type {Services} from '../services/services';
 import type {KeyValueStorage} from '../services/storage';
+import {fleetSlice} from './fleet';
 import {lifecycleSlice} from './lifecycle';
 import {persistSlice} from './persistence/persistSlice';
 import {portsSlice} from './ports';
@@ -17,6 +18,7 @@ import {settingsSlice} from './settings';
 const createRootReducer = (storage: KeyValueStorage) =>
   combineReducers({
     api: baseApi.reducer,
+    fleet: persistSlice(fleetSlice, storage, {version: 1}),
     lifecycle: lifecycleSlice.reducer,
     ports: persistSlice(portsSlice, storage, {version: 1}),
     settings: persistSlice(settingsSlice, storage, {version: 1}),

@@ -14,6 +14,7 @@ const lightColors = {
   star: '#F2A413',
   mapWater: '#CFE5F5',
   mapLand: '#F7F4EC',
+  mapBorder: '#E2DCCD',
   /** Text over the ocean scene, photos and video, which are dark in both themes. */
   onImage: '#FFFFFF',
 };
@@ -36,6 +37,7 @@ const darkColors: Record<ColorRole, string> = {
   star: '#F2A413',
   mapWater: '#0A1D30',
   mapLand: '#1D3247',
+  mapBorder: '#2C455E',
   onImage: '#FFFFFF',
 };
 

@@ -2,6 +2,8 @@ import {version} from '../../package.json';
 import type {Navigator} from '../../services/navigator';
 import type {Services} from '../../services/services';
 import {dialogs} from './dialogs';
+import {browserLocation} from './location';
+import {canvasMap} from './map';
 import {networkMonitor} from './networkMonitor';
 import {storage, tokenStore} from './storage';
 
@@ -18,6 +20,8 @@ export const createPreviewServices = (navigator: Navigator): Services => ({
   },
   dialogs,
   haptics: {playImpact: () => {}},
+  location: browserLocation,
+  map: canvasMap,
   navigator,
   networkMonitor,
   storage,

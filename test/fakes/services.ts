@@ -1,6 +1,8 @@
 import type {Navigator} from '../../services/navigator';
 import type {Services} from '../../services/services';
 import {createFakeDialogs} from './dialogs';
+import {createFakeLocation} from './location';
+import {createFakeMap} from './map';
 import {createFakeNetworkMonitor} from './networkMonitor';
 import {createMemoryStorage, createMemoryTokenStore} from './storage';
 
@@ -22,6 +24,8 @@ export const createFakeServices = (
     },
     dialogs: createFakeDialogs(),
     haptics: {playImpact: () => {}},
+    location: createFakeLocation(),
+    map: createFakeMap(),
     navigator,
     networkMonitor: createFakeNetworkMonitor(),
     storage: createMemoryStorage(),

@@ -3,6 +3,9 @@ const {configure} = require('@testing-library/react-native');
 // Screens wait on a real HTTP server, which is slow on a busy machine.
 configure({asyncUtilTimeout: 10_000});
 
+// React Native provides this global; Node 20 does not.
+global.WebSocket = require('ws');
+
 jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,

@@ -1,9 +1,11 @@
 import type {CreateAccountApiResponse} from '../../api/generated';
 import {portReplies} from './ports';
 import type {Replies} from './server';
+import {shipReplies} from './ships';
 
 export const defaultReplies: Replies = {
   ...portReplies,
+  ...shipReplies,
   'POST /accounts': {
     token: 'stub-token',
     userId: '00000000-0000-4000-8000-000000000001',

@@ -1,0 +1,96 @@
+import {View} from 'react-native';
+import {useSafeAreaFrame} from 'react-native-safe-area-context';
+
+import type {Ship} from '../../api/generated';
+import {hasPosition} from '../../helpers/geo';
+import {getShipColorName} from '../../helpers/lineColors';
+import {fitCamera} from '../../helpers/mercator';
+import {createThemedStyles} from '../../theme/useTheme';
+import {useNow} from '../useNow';
+import {layoutPortPins, type MapPort} from './portLabels';
+import {PortMarker} from './PortMarker';
+import {type Route, RouteLines} from './RouteLines';
+import {ShipMarker} from './ShipMarker';
+import {ThemedMap} from './ThemedMap';
+import {useLayoutSize} from './useLayoutSize';
+
+const INSETS = {top: 38, right: 52, bottom: 38, left: 52};
+const SHIP_RADIUS = 16;
+
+type Props = Route & {
+  accessibilityLabel: string;
+  /** Those with no position are skipped. A single ship gets a halo. */
+  ships?: readonly Ship[];
+  /** Earlier ports win when labels would overlap. */
+  ports?: readonly MapPort[];
+  height?: number;
+  /** The zoom for content that is a single point; 9 shows about 100 km. */
+  maxZoom?: number;
+};
+
+/** A still map that fits its content. Renders nothing if there is none. */
+export const MiniMap = ({
+  accessibilityLabel,
+  ships = [],
+  ports = [],
+  track = [],
+  plannedRoute = [],
+  height = 220,
+  maxZoom = 9,
+}: Props) => {
+  const styles = useStyles();
+  const now = useNow();
+  const [size, onLayout] = useLayoutSize({
+    width: useSafeAreaFrame().width,
+    height,
+  });
+  const locatedShips = ships.filter(hasPosition);
+  const linePoints = [...track, ...plannedRoute];
+  const camera = fitCamera([...locatedShips, ...ports, ...linePoints], {
+    size,
+    insets: INSETS,
+    maxZoom,
+  });
+  if (!camera) {
+    return null;
+  }
+
+  const portPins = layoutPortPins(ports, camera, [
+    ...locatedShips.map(({lat, lon}) => ({lat, lon, radius: SHIP_RADIUS})),
+    ...linePoints.map(({lat, lon}) => ({lat, lon, radius: 0})),
+  ]);
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={accessibilityLabel}
+      style={[styles.container, {height}]}
+      onLayout={onLayout}>
+      <ThemedMap
+        camera={camera}
+        isInteractive={false}
+        accessibilityLabel={accessibilityLabel}>
+        <RouteLines track={track} plannedRoute={plannedRoute} />
+        {portPins.map((pin, index) => (
+          <PortMarker key={`${pin.port.id} ${index}`} {...pin} />
+        ))}
+        {locatedShips.map(ship => (
+          <ShipMarker
+            key={ship.id}
+            ship={ship}
+            colorName={getShipColorName(ship, now)}
+            isSelected={locatedShips.length === 1}
+          />
+        ))}
+      </ThemedMap>
+    </View>
+  );
+};
+
+const useStyles = createThemedStyles(({colors}) => ({
+  container: {
+    overflow: 'hidden',
+    pointerEvents: 'none',
+    backgroundColor: colors.mapWater,
+  },
+}));
