@@ -26,9 +26,14 @@ export const sendRequest = async (
   request: FetchArgs,
   queryApi: BaseQueryApi,
 ): Promise<ApiResult> => {
-  const {data, error} = await fetchBaseQuery({
+  const {data, error, meta} = await fetchBaseQuery({
     baseUrl,
     timeout: REQUEST_TIMEOUT_MS,
   })(request, queryApi, {});
-  return error ? {error: classifyError(error)} : {data};
+  if (error) {
+    return {error: classifyError(error)};
+  }
+  // The API never sends status 200 without a body, but a Wi-Fi login page can.
+  const isEmptyPage = data === null && meta?.response?.status === 200;
+  return isEmptyPage ? {error: {kind: 'unreachable'}} : {data};
 };

@@ -31,7 +31,9 @@ export const createSession = ({apiUrl, tokenStore}: Services): Session => {
     if ('error' in result) {
       return result;
     }
-    const {token} = result.data as {token: string};
+    // The device may have joined an account during the request.
+    const token =
+      (await tokenStore.getToken()) ?? (result.data as {token: string}).token;
     await tokenStore.setToken(token);
     return {token};
   };

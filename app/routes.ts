@@ -7,6 +7,7 @@ import {CruiseDetail} from '../views/cruise-detail/CruiseDetail';
 import {CruiseEditor} from '../views/cruise-editor/CruiseEditor';
 import {Favourites} from '../views/favourites/Favourites';
 import {Home} from '../views/home/Home';
+import {LinkDevice} from '../views/link-device/LinkDevice';
 import {MapScreen} from '../views/map/MapScreen';
 import {More} from '../views/more/More';
 import {MyCruises} from '../views/my-cruises/MyCruises';
@@ -15,6 +16,7 @@ import {PortDetail} from '../views/port-detail/PortDetail';
 import {PortPicker} from '../views/port-picker/PortPicker';
 import {Ports} from '../views/ports/Ports';
 import {QuoteRequest} from '../views/quote-request/QuoteRequest';
+import {RecoveryCode} from '../views/recovery-code/RecoveryCode';
 import {Search} from '../views/search/Search';
 import {ShipDetail} from '../views/ship-detail/ShipDetail';
 import {WidgetSettings} from '../views/widget-settings/WidgetSettings';
@@ -44,6 +46,8 @@ export const routes: {[Name in RouteName]: Route<RouteParams[Name]>} = {
   PortPicker: {...MODAL, getComponent: () => PortPicker},
 
   Favourites: {...PUSHED, getComponent: () => Favourites},
+  LinkDevice: {...PUSHED, getComponent: () => LinkDevice},
+  RecoveryCode: {...PUSHED, getComponent: () => RecoveryCode},
 
   CruiseEditor: {...MODAL, getComponent: () => CruiseEditor},
   Checklists: {...PUSHED, getComponent: () => Checklists},

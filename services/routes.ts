@@ -24,6 +24,8 @@ export interface RouteParams {
   PortPicker: {title: string; onSelect: (portId: string) => void};
 
   Favourites: NoParams;
+  LinkDevice: NoParams;
+  RecoveryCode: NoParams;
 
   /** Edits `cruiseId`, or creates a cruise that starts with the ship `shipId`. */
   CruiseEditor: {cruiseId?: string; shipId?: string};

@@ -1,5 +1,5 @@
 import {v4 as createUuid} from 'uuid';
-
+import type {ChecklistItem} from '../api/generated';
 import {createChecklist, deleteChecklist, restoreChecklist} from './checklists';
 import {createListSelector} from './sync/createListSelector';
 import {createTableReducer} from './sync/createTableReducer';
@@ -22,13 +22,7 @@ import {
 } from './sync/syncedTable';
 import type {SyncedTable} from './sync/syncedTable';
 
-export type ChecklistItem = {
-  id: string;
-  listId: string;
-  text: string;
-  done: boolean;
-  sortIndex: number;
-};
+export type {ChecklistItem};
 
 export type ChecklistItemKey = Pick<ChecklistItem, 'id' | 'listId'>;
 

@@ -1,5 +1,5 @@
 import {v4 as createUuid} from 'uuid';
-
+import type {Checklist} from '../api/generated';
 import type {ChecklistItem} from './checklistItems';
 import type {Cruise} from './cruises';
 import {createListSelector} from './sync/createListSelector';
@@ -17,13 +17,7 @@ import {
 } from './sync/syncedTable';
 import type {SyncedTable} from './sync/syncedTable';
 
-export type Checklist = {
-  id: string;
-  cruiseId: string | null;
-  title: string;
-  template: 'packing' | 'excursions' | 'blank';
-  sortIndex: number;
-};
+export type {Checklist};
 
 export type ChecklistTemplate = Checklist['template'];
 

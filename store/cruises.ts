@@ -1,5 +1,5 @@
 import {v4 as createUuid} from 'uuid';
-
+import type {Cruise} from '../api/generated';
 import {createListSelector} from './sync/createListSelector';
 import {createTableReducer} from './sync/createTableReducer';
 import {createEditAction, createPreparedEditAction} from './sync/editActions';
@@ -14,19 +14,7 @@ import {
 } from './sync/syncedTable';
 import type {SyncedTable} from './sync/syncedTable';
 
-export type Cruise = {
-  id: string;
-  shipId: string | null;
-  shipName: string;
-  line: string | null;
-  departDate: string;
-  returnDate: string;
-  embarkPortId: string | null;
-  destinations: string[];
-  cabin: string | null;
-  memories: string;
-  welcomeSent: boolean;
-};
+export type {Cruise};
 
 export type CruiseFields = Omit<Cruise, 'id' | 'welcomeSent'>;
 

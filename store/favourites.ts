@@ -1,5 +1,5 @@
 import {v5 as deriveUuid} from 'uuid';
-
+import type {Favourite} from '../api/generated';
 import {createListSelector} from './sync/createListSelector';
 import {createTableReducer} from './sync/createTableReducer';
 import {createEditAction} from './sync/editActions';
@@ -19,13 +19,7 @@ import {
 } from './sync/syncedTable';
 import type {SyncedTable} from './sync/syncedTable';
 
-export type Favourite = {
-  id: string;
-  kind: 'ship' | 'port';
-  refId: string;
-  sortIndex: number;
-  createdAt: string;
-};
+export type {Favourite};
 
 export type FavouriteKind = Favourite['kind'];
 export type FavouriteTarget = Pick<Favourite, 'kind' | 'refId'>;

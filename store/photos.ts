@@ -1,3 +1,4 @@
+import type {Photo} from '../api/generated';
 import {cruiseDeleted} from './cruises';
 import {createListSelector} from './sync/createListSelector';
 import {createTableReducer} from './sync/createTableReducer';
@@ -13,13 +14,7 @@ import {
 } from './sync/syncedTable';
 import type {SyncedTable} from './sync/syncedTable';
 
-export type Photo = {
-  id: string;
-  cruiseId: string;
-  sortIndex: number;
-  width: number;
-  height: number;
-};
+export type {Photo};
 
 type State = {photos: SyncedTable<Photo>};
 

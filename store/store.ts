@@ -13,10 +13,16 @@ import {fleetSlice} from './fleet';
 import {lifecycleSlice} from './lifecycle';
 import {persistSlice} from './persistence/persistSlice';
 import {portsSlice} from './ports';
+import {saveFailed} from './persistence/persistUserData';
 import {settingsSlice} from './settings';
+import {editTimestampMiddleware} from './sync/editTimestamps';
+import {syncStatusSlice} from './sync/syncStatus';
+import {createTableReducers} from './sync/tableReducers';
 
-const createRootReducer = (storage: KeyValueStorage) =>
+const createRootReducer = (storage: KeyValueStorage, onSaveError: () => void) =>
   combineReducers({
+    ...createTableReducers({storage, onSaveError}),
+    syncStatus: syncStatusSlice.reducer,
     api: baseApi.reducer,
     fleet: persistSlice(fleetSlice, storage, {version: 1}),
     lifecycle: lifecycleSlice.reducer,
@@ -26,8 +32,11 @@ const createRootReducer = (storage: KeyValueStorage) =>
 
 export const createAppStore = (services: Services) => {
   const extra: Dependencies = {services, session: createSession(services)};
-  return configureStore({
-    reducer: createRootReducer(services.storage),
+  const reportSaveError = (): void => {
+    store.dispatch(saveFailed());
+  };
+  const store = configureStore({
+    reducer: createRootReducer(services.storage, reportSaveError),
     middleware: getDefaultMiddleware =>
       getDefaultMiddleware({
         thunk: {extraArgument: extra},
@@ -36,8 +45,9 @@ export const createAppStore = (services: Services) => {
         serializableCheck: false,
       })
         .prepend(createListenerMiddleware({extra}).middleware)
-        .concat(baseApi.middleware),
+        .concat(baseApi.middleware, editTimestampMiddleware),
   });
+  return store;
 };
 
 export type RootState = ReturnType<ReturnType<typeof createRootReducer>>;

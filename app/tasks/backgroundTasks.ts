@@ -1,12 +1,19 @@
 import type {BackgroundTask} from '../context';
+import {startAccountGonePrompt} from './accountGonePrompt';
 import {startLifecycleEvents} from './lifecycleEvents';
 import {startNativeTheme} from './nativeTheme';
 import {startPortsRefresh} from './portsRefresh';
+import {startBackgroundFlush, startSaveFailureNotice} from './persistence';
 import {startRootNavigation} from './rootNavigation';
+import {startSync} from './sync';
 
 /** Started in this order, once the stored state has loaded. */
 export const backgroundTasks: BackgroundTask[] = [
   startLifecycleEvents,
+  startBackgroundFlush,
+  startSaveFailureNotice,
+  startSync,
+  startAccountGonePrompt,
   startNativeTheme,
   startRootNavigation,
   startPortsRefresh,

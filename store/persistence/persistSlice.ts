@@ -3,28 +3,38 @@ import {
   createMigrate,
   persistReducer,
   type MigrationManifest,
+  type PersistConfig,
 } from 'redux-persist';
 import type {KeyValueStorage} from '../../services/storage';
 
-interface PersistOptions {
+export interface PersistOptions {
   version: number;
   migrations?: MigrationManifest;
 }
 
-/** Stores a slice under a key of its own. */
+export interface NamedReducer<State> {
+  name: string;
+  reducer: Reducer<State>;
+}
+
+export const createPersistedReducer = <State>(
+  {name, reducer}: NamedReducer<State>,
+  config: Omit<PersistConfig<State>, 'key'>,
+): Reducer<State> =>
+  persistReducer(
+    // After its default timeout, redux-persist overwrites the stored state with the initial one.
+    {...config, key: name, timeout: 0},
+    reducer,
+  ) as unknown as Reducer<State>;
+
+/** Stores a slice under a key of its own. Stored state that cannot be loaded is dropped. */
 export const persistSlice = <State extends object>(
-  slice: {name: string; reducer: Reducer<State>},
+  slice: NamedReducer<State>,
   storage: KeyValueStorage,
   {version, migrations = {}}: PersistOptions,
 ): Reducer<State> =>
-  persistReducer(
-    {
-      key: slice.name,
-      storage,
-      version,
-      migrate: createMigrate(migrations),
-      // After its default timeout, redux-persist overwrites the stored state with the initial one.
-      timeout: 0,
-    },
-    slice.reducer,
-  ) as unknown as Reducer<State>;
+  createPersistedReducer(slice, {
+    storage,
+    version,
+    migrate: createMigrate(migrations),
+  });

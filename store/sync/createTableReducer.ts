@@ -1,18 +1,23 @@
-import {createReducer} from '@reduxjs/toolkit';
-import type {ActionReducerMapBuilder} from '@reduxjs/toolkit';
-
+import {createReducer, type ActionReducerMapBuilder} from '@reduxjs/toolkit';
 import {userDataErased} from '../userData';
-import {createEmptyTable} from './syncedTable';
-import type {RowValues, SyncedTable} from './syncedTable';
-
-type RowKind = 'cruise' | 'checklist' | 'checklistItem' | 'favourite' | 'photo';
+import {applyResponse, syncResponseReceived} from './applyResponse';
+import {
+  createEmptyTable,
+  type RowValues,
+  type SyncedTable,
+} from './syncedTable';
+import type {RowKind} from './tables';
 
 /** Creates the reducer of a synced table from its edit cases. */
 export const createTableReducer = <Values extends RowValues>(
-  _kind: RowKind,
+  kind: RowKind,
   addEditCases: (builder: ActionReducerMapBuilder<SyncedTable<Values>>) => void,
 ) =>
   createReducer(createEmptyTable<Values>(), builder => {
-    builder.addCase(userDataErased, () => createEmptyTable<Values>());
+    builder
+      .addCase(userDataErased, () => createEmptyTable<Values>())
+      .addCase(syncResponseReceived, (table, {payload}) => {
+        applyResponse(table, kind, payload);
+      });
     addEditCases(builder);
   });

@@ -12,6 +12,11 @@ export const createMemoryStorage = (
     removeItem: async key => {
       items.delete(key);
     },
+    getMany: async keys =>
+      Object.fromEntries(keys.map(key => [key, items.get(key) ?? null])),
+    setMany: async entries =>
+      Object.entries(entries).forEach(([key, value]) => items.set(key, value)),
+    removeMany: async keys => keys.forEach(key => items.delete(key)),
     getAllKeys: async () => [...items.keys()],
   };
 };

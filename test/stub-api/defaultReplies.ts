@@ -1,9 +1,11 @@
 import type {CreateAccountApiResponse} from '../../api/generated';
+import {accountReplies} from './accountReplies';
 import {portReplies} from './ports';
 import type {Replies} from './server';
 import {shipReplies} from './ships';
 
 export const defaultReplies: Replies = {
+  ...accountReplies,
   ...portReplies,
   ...shipReplies,
   'POST /accounts': {

@@ -1,0 +1,36 @@
+import {createMessages} from '../../i18n/createMessages';
+import {intl} from '../../i18n/intl';
+import {eraseLocalData, keepLocalData} from '../../store/account';
+import {subscribeToSelector} from '../../store/listeners';
+import {selectIsAccountGone} from '../../store/sync/syncStatus';
+import type {BackgroundTask} from '../context';
+
+const messages = createMessages('accountGone', {
+  title: 'Your data was deleted from the server',
+  body: 'This usually means it was deleted on a linked device. This phone still has its own copy. If you keep it, it’s backed up again, and you can link your devices afresh.',
+  erase: 'Erase it',
+  keep: 'Keep it',
+});
+
+/** Asks whether to keep the local data when the account is gone. Dismissing the dialog keeps it. */
+export const startAccountGonePrompt: BackgroundTask = ({store, services}) =>
+  subscribeToSelector(store, selectIsAccountGone, async isAccountGone => {
+    if (!isAccountGone) {
+      return;
+    }
+    const choice = await services.dialogs.showDialog({
+      title: intl.formatMessage(messages.title),
+      message: intl.formatMessage(messages.body),
+      buttons: [
+        {
+          choice: 'erase',
+          label: intl.formatMessage(messages.erase),
+          style: 'destructive',
+        },
+        {choice: 'keep', label: intl.formatMessage(messages.keep)},
+      ],
+    });
+    await store.dispatch(
+      choice === 'erase' ? eraseLocalData() : keepLocalData(),
+    );
+  });

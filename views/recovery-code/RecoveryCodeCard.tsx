@@ -1,0 +1,78 @@
+import KeyRound from 'lucide-react-native/icons/key-round';
+import LifeBuoy from 'lucide-react-native/icons/life-buoy';
+import ShieldAlert from 'lucide-react-native/icons/shield-alert';
+import {useIntl} from 'react-intl';
+import {useCreateRecoveryCodeMutation} from '../../api/generated';
+import {CodeText} from '../../components/account/CodeText';
+import {describeRequestError} from '../../components/account/describeRequestError';
+import {Banner} from '../../components/Banner';
+import {Button} from '../../components/Button';
+import {Card} from '../../components/Card';
+import {EmptyState} from '../../components/EmptyState';
+import {commonMessages} from '../../components/messages';
+import {useNavigation} from '../../components/navigation/useNavigation';
+import {useServices} from '../../services/useServices';
+import {messages} from './messages';
+
+export const RecoveryCodeCard = () => {
+  const {formatMessage} = useIntl();
+  const {dialogs} = useServices();
+  const {closeScreen} = useNavigation();
+  const [createCode, {data, error, isLoading}] =
+    useCreateRecoveryCodeMutation();
+
+  const confirmCreation = async () => {
+    const choice = await dialogs.showDialog({
+      title: formatMessage(messages.confirmTitle),
+      message: formatMessage(messages.confirmBody),
+      buttons: [
+        {
+          choice: 'cancel',
+          label: formatMessage(commonMessages.cancel),
+          style: 'cancel',
+        },
+        {choice: 'create', label: formatMessage(messages.confirm)},
+      ],
+    });
+    if (choice === 'create') {
+      createCode();
+    }
+  };
+
+  if (data) {
+    return (
+      <>
+        <Card>
+          <EmptyState
+            icon={KeyRound}
+            title={formatMessage(messages.codeTitle)}
+            body={formatMessage(messages.codeBody)}>
+            <CodeText code={data.code} />
+            <Button
+              label={formatMessage(messages.saved)}
+              onPress={closeScreen}
+            />
+          </EmptyState>
+        </Card>
+        <Banner icon={ShieldAlert} text={formatMessage(messages.warning)} />
+      </>
+    );
+  }
+  return (
+    <>
+      {error && <Banner text={formatMessage(describeRequestError(error))} />}
+      <Card>
+        <EmptyState
+          icon={LifeBuoy}
+          title={formatMessage(messages.introTitle)}
+          body={formatMessage(messages.introBody)}>
+          <Button
+            label={formatMessage(messages.createCode)}
+            isLoading={isLoading}
+            onPress={confirmCreation}
+          />
+        </EmptyState>
+      </Card>
+    </>
+  );
+};
