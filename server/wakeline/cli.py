@@ -8,7 +8,13 @@ import typer
 from pydantic import ValidationError
 
 from wakeline.imports.commands import run_import_command
-from wakeline.ingest.commands import inspect_port_calls, inspect_ships, load_catalog, run_ingest
+from wakeline.ingest.commands import (
+    inspect_destinations,
+    inspect_port_calls,
+    inspect_ships,
+    load_catalog,
+    run_ingest,
+)
 from wakeline.logs import configure_logging
 from wakeline.settings import ApiSettings, get_settings
 
@@ -30,6 +36,7 @@ cli.add_typer(catalog_cli, name="catalog")
 inspect_cli = typer.Typer(help="Check a data sample, with no database.", no_args_is_help=True)
 inspect_cli.command("ships")(inspect_ships)
 inspect_cli.command("port-calls")(inspect_port_calls)
+inspect_cli.command("destinations")(inspect_destinations)
 cli.add_typer(inspect_cli, name="inspect")
 
 

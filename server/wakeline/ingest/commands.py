@@ -15,6 +15,7 @@ from wakeline.settings import FeedSettings
 from wakeline.unix_time import convert_to_datetime
 
 if TYPE_CHECKING:
+    from wakeline.catalog.ports import PortRecord
     from wakeline.ingest.inspection import LogInspection
 
 LogArgument = Annotated[
@@ -77,19 +78,44 @@ def inspect_port_calls(log: LogArgument, ports: PortsOption = None) -> None:
         writer.writerow((stay.ship_id, stay.port_id, kind, convert_to_datetime(time).isoformat()))
 
 
-def _inspect_log(log: Path, ports_file: Path | None) -> "LogInspection":
-    from wakeline.ais.log_file import read_log_chunks
+def inspect_destinations(
+    file: Annotated[
+        Path, typer.Argument(exists=True, dir_okay=False, help="A CSV of destination,lat,lon.")
+    ],
+    ports: PortsOption = None,
+) -> None:
+    """Print the port that each destination resolves to, as CSV."""
+    from wakeline.ingest.destination_sample import read_destination_samples
+    from wakeline.ports.destinations import DestinationResolver
+
+    with _exit_on_error():
+        samples = read_destination_samples(file)
+        resolver = DestinationResolver(_read_ports(ports))
+    for row in samples.skipped_rows:
+        typer.echo(f"skipped {row}", err=True)
+    writer = csv.writer(sys.stdout, lineterminator="\n")
+    writer.writerow(("destination", "port_id"))
+    for sample in samples.records:
+        port = resolver.resolve_destination(sample.text, sample.lat, sample.lon)
+        writer.writerow((sample.text, port.id if port else ""))
+
+
+def _read_ports(ports_file: Path | None) -> list["PortRecord"]:
     from wakeline.catalog.ports import load_port_catalog
-    from wakeline.catalog.ships import load_ship_catalog
-    from wakeline.ingest.inspection import LogInspection
     from wakeline.ports.merge import merge_ports
     from wakeline.ports.world_port_index import read_world_port_index
 
+    imported_ports = read_world_port_index(ports_file) if ports_file else []
+    return merge_ports(load_port_catalog(), imported_ports)
+
+
+def _inspect_log(log: Path, ports_file: Path | None) -> "LogInspection":
+    from wakeline.ais.log_file import read_log_chunks
+    from wakeline.catalog.ships import load_ship_catalog
+    from wakeline.ingest.inspection import LogInspection
+
     with _exit_on_error():
-        ports = load_port_catalog()
-        if ports_file:
-            ports = merge_ports(ports, read_world_port_index(ports_file))
-        inspection = LogInspection(load_ship_catalog(), ports)
+        inspection = LogInspection(load_ship_catalog(), _read_ports(ports_file))
         inspection.process_log(read_log_chunks(log))
     typer.echo(inspection.counts.format_summary(), err=True)
     return inspection

@@ -33,7 +33,7 @@ NAME_RANGE_KM_BY_TIER = {0: NEARBY_RANGE_KM, 1: 4_000, 2: 6_000, 3: 9_000}
 # The best candidate must score this many times better than the next.
 MIN_SCORE_RATIO = 2
 # Added to each distance, so that being a few kilometres closer decides nothing.
-DISTANCE_OFFSET_KM = 200
+DISTANCE_OFFSET_KM = 100
 
 _NON_DESTINATIONS = frozenset({"at anchorage", "at sea", "sea"})
 _COMMENT_SEPARATOR = re.compile(r"[,(]")
