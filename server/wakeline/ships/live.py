@@ -22,7 +22,7 @@ async def watch_ships(websocket: WebSocket) -> None:
     await websocket.accept()
     registry: WatcherRegistry = websocket.state.ship_watchers
     watcher = Watcher()
-    sender = asyncio.create_task(_send_changes(websocket, websocket.state.fleet, watcher))
+    sender = asyncio.create_task(send_changes(websocket, websocket.state.fleet, watcher))
     try:
         close_frame = await _receive_requests(websocket, registry, watcher)
     finally:
@@ -60,7 +60,7 @@ async def _receive_requests(
     return None
 
 
-async def _send_changes(websocket: WebSocket, fleet: Fleet, watcher: Watcher) -> None:
+async def send_changes(websocket: WebSocket, fleet: Fleet, watcher: Watcher) -> None:
     with suppress(WebSocketDisconnect):
         while True:
             for ship_id in await watcher.wait_for_changes():
