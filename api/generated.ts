@@ -567,7 +567,7 @@ export type UsageEventName =
   | 'app_opened'
   | 'cruise_added'
   | 'checklist_added'
-  | 'favourite_added'
+  | 'favourite_toggled'
   | 'quote_requested';
 export type UsageEventBatch = {
   names: UsageEventName[];

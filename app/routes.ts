@@ -1,12 +1,16 @@
 import type {ComponentType} from 'react';
 import type {ScreenOptions} from '../services/navigator';
 import type {RouteName, RouteParams} from '../services/routes';
+import {About} from '../views/about/About';
 import {Checklist} from '../views/checklist/Checklist';
 import {Checklists} from '../views/checklists/Checklists';
 import {CruiseDetail} from '../views/cruise-detail/CruiseDetail';
 import {CruiseEditor} from '../views/cruise-editor/CruiseEditor';
 import {Favourites} from '../views/favourites/Favourites';
 import {Home} from '../views/home/Home';
+import {PrivacyPolicy} from '../views/legal/PrivacyPolicy';
+import {Terms} from '../views/legal/Terms';
+import {Licences} from '../views/licences/Licences';
 import {LinkDevice} from '../views/link-device/LinkDevice';
 import {MapScreen} from '../views/map/MapScreen';
 import {More} from '../views/more/More';
@@ -58,4 +62,8 @@ export const routes: {[Name in RouteName]: Route<RouteParams[Name]>} = {
   WidgetSettings: {...PUSHED, getComponent: () => WidgetSettings},
 
   QuoteRequest: {...PUSHED, getComponent: () => QuoteRequest},
+  About: {...PUSHED, getComponent: () => About},
+  Licences: {...PUSHED, getComponent: () => Licences},
+  PrivacyPolicy: {...MODAL, getComponent: () => PrivacyPolicy},
+  Terms: {...MODAL, getComponent: () => Terms},
 };

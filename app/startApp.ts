@@ -11,6 +11,7 @@ export interface RunningApp {
 }
 
 export const startApp = (services: Services): RunningApp => {
+  services.crashReporter.start();
   const store = createAppStore(services);
   const context = {store, services};
   services.navigator.registerScreens(createScreens(context));

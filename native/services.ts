@@ -1,6 +1,7 @@
 import {createAsyncStorage} from '@react-native-async-storage/async-storage';
 import Config from 'react-native-config';
 import type {Services} from '../services/services';
+import {createCrashReporter} from './crashReporter';
 import {device, haptics, networkMonitor} from './device';
 import {dialogs} from './dialogs';
 import {deviceLocation} from './location';
@@ -17,6 +18,7 @@ const getApiUrl = (): string => {
 
 export const createNativeServices = (): Services => ({
   apiUrl: getApiUrl(),
+  crashReporter: createCrashReporter(Config.SENTRY_DSN),
   device,
   dialogs,
   haptics,

@@ -38,6 +38,10 @@ export interface RouteParams {
   WidgetSettings: NoParams;
 
   QuoteRequest: NoParams;
+  About: NoParams;
+  Licences: NoParams;
+  PrivacyPolicy: NoParams;
+  Terms: NoParams;
 }
 
 export type RouteName = keyof RouteParams;

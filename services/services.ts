@@ -1,3 +1,4 @@
+import type {CrashReporter} from './crashReporter';
 import type {Device, Haptics, NetworkMonitor} from './device';
 import type {Dialogs} from './dialogs';
 import type {LocationProvider} from './location';
@@ -9,6 +10,7 @@ import type {KeyValueStorage, TokenStore} from './storage';
 export interface Services {
   /** The server's base URL, without a trailing slash. */
   apiUrl: string;
+  crashReporter: CrashReporter;
   device: Device;
   dialogs: Dialogs;
   haptics: Haptics;

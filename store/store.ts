@@ -13,11 +13,13 @@ import {fleetSlice} from './fleet';
 import {lifecycleSlice} from './lifecycle';
 import {persistSlice} from './persistence/persistSlice';
 import {portsSlice} from './ports';
-import {saveFailed} from './persistence/persistUserData';
+import {persistUserData, saveFailed} from './persistence/persistUserData';
+import {quotesSlice} from './quotes';
 import {settingsSlice} from './settings';
 import {editTimestampMiddleware} from './sync/editTimestamps';
 import {syncStatusSlice} from './sync/syncStatus';
 import {createTableReducers} from './sync/tableReducers';
+import {usageSlice} from './usage';
 
 const createRootReducer = (storage: KeyValueStorage, onSaveError: () => void) =>
   combineReducers({
@@ -27,6 +29,8 @@ const createRootReducer = (storage: KeyValueStorage, onSaveError: () => void) =>
     fleet: persistSlice(fleetSlice, storage, {version: 1}),
     lifecycle: lifecycleSlice.reducer,
     ports: persistSlice(portsSlice, storage, {version: 1}),
+    quotes: persistUserData(quotesSlice, {storage, onSaveError}, {version: 1}),
+    usage: persistSlice(usageSlice, storage, {version: 1}),
     settings: persistSlice(settingsSlice, storage, {version: 1}),
   });
 

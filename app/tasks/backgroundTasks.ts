@@ -4,8 +4,10 @@ import {startLifecycleEvents} from './lifecycleEvents';
 import {startNativeTheme} from './nativeTheme';
 import {startPortsRefresh} from './portsRefresh';
 import {startBackgroundFlush, startSaveFailureNotice} from './persistence';
+import {startQuoteQueue} from './quoteQueue';
 import {startRootNavigation} from './rootNavigation';
 import {startSync} from './sync';
+import {startUsageEvents} from './usageEvents';
 
 /** Started in this order, once the stored state has loaded. */
 export const backgroundTasks: BackgroundTask[] = [
@@ -17,4 +19,6 @@ export const backgroundTasks: BackgroundTask[] = [
   startNativeTheme,
   startRootNavigation,
   startPortsRefresh,
+  startQuoteQueue,
+  startUsageEvents,
 ];

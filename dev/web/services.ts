@@ -10,6 +10,7 @@ import {storage, tokenStore} from './storage';
 export const createPreviewServices = (navigator: Navigator): Services => ({
   // vite.config.mts proxies this path to the server.
   apiUrl: `${window.location.origin}/api`,
+  crashReporter: {start: () => {}},
   device: {
     getAppVersion: () => version,
     getTimeZone: () => Intl.DateTimeFormat().resolvedOptions().timeZone,

@@ -13,6 +13,7 @@ export const createFakeServices = (
 ) =>
   ({
     apiUrl,
+    crashReporter: {start: () => {}},
     device: {
       getAppVersion: () => '1.0.0',
       getTimeZone: (): string => 'UTC',

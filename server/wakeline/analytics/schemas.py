@@ -9,7 +9,7 @@ class UsageEventName(StrEnum):
     APP_OPENED = "app_opened"
     CRUISE_ADDED = "cruise_added"
     CHECKLIST_ADDED = "checklist_added"
-    FAVOURITE_ADDED = "favourite_added"
+    FAVOURITE_TOGGLED = "favourite_toggled"
     QUOTE_REQUESTED = "quote_requested"
 
 

@@ -30,7 +30,7 @@ class QuoteSubmission(ApiModel):
     email: EmailAddress
     region: Region
     # A past month is accepted, because a request can wait on an offline phone.
-    month: str = Field(pattern=r"^[0-9]{4}-(0[1-9]|1[0-2])$")
+    month: str = Field(pattern=r"^2[0-9]{3}-(0[1-9]|1[0-2])$")
     travellers: int = Field(ge=1, le=12)
     budget: Budget
     notes: str = Field(max_length=MAX_NOTES_LENGTH)

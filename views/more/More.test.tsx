@@ -1,0 +1,31 @@
+import {userEvent} from '@testing-library/react-native';
+import {selectThemePreference} from '../../store/settings';
+import {getVisibleScreen, launchApp, pressTab} from '../../test/jest/launchApp';
+
+test('the chosen appearance is kept after a relaunch', async () => {
+  const {services} = await launchApp();
+  await pressTab('More');
+  await userEvent.press(getVisibleScreen().getByRole('radio', {name: 'Dark'}));
+
+  const {store} = await launchApp({services: {storage: services.storage}});
+
+  expect(selectThemePreference(store.getState())).toBe('dark');
+});
+
+test.each([
+  ['Plan Your Next Cruise', 'QuoteRequest'],
+  ['Favourites', 'Favourites'],
+  ['Checklists', 'Checklists'],
+  ['Widget', 'WidgetSettings'],
+  ['Link another device', 'LinkDevice'],
+  ['Recovery code', 'RecoveryCode'],
+  ['About', 'About'],
+])('the row "%s" opens %s', async (name, route) => {
+  const {services} = await launchApp();
+  const openScreen = jest.spyOn(services.navigator, 'openScreen');
+  await pressTab('More');
+
+  await userEvent.press(getVisibleScreen().getByRole('button', {name}));
+
+  expect(openScreen).toHaveBeenCalledWith(route);
+});
