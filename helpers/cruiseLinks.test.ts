@@ -8,6 +8,11 @@ test('the My Cruises URL has no cruise id', () => {
   expect(parseCruiseUrl(CRUISES_URL)).toEqual({cruiseId: null});
 });
 
-test.each(['', 'wakeline://ships/1', 'wakeline://cruises/a/b', 'https://cruises'])('%j is not a cruise URL', url => {
+test.each([
+  '',
+  'wakeline://ships/1',
+  'wakeline://cruises/a/b',
+  'https://cruises',
+])('%j is not a cruise URL', url => {
   expect(parseCruiseUrl(url)).toBeNull();
 });

@@ -1,4 +1,8 @@
-import {addDays, addWeeks, addYears, isBefore, parseISO} from 'date-fns';
+import {addDays} from 'date-fns/addDays';
+import {addWeeks} from 'date-fns/addWeeks';
+import {addYears} from 'date-fns/addYears';
+import {isBefore} from 'date-fns/isBefore';
+import {parseISO} from 'date-fns/parseISO';
 import type {Entitlement, Plan, PlanId, TrialPeriod} from '../services/billing';
 
 const OFFLINE_GRACE_DAYS = 3;

@@ -1,4 +1,7 @@
-import {addDays, isSameDay, parseISO, setHours} from 'date-fns';
+import {addDays} from 'date-fns/addDays';
+import {isSameDay} from 'date-fns/isSameDay';
+import {parseISO} from 'date-fns/parseISO';
+import {setHours} from 'date-fns/setHours';
 
 const DELIVERY_HOUR = 10;
 

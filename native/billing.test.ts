@@ -1,6 +1,9 @@
 import {INACTIVE_ENTITLEMENT} from '../services/billing';
 import {storeBilling} from './billing';
-import NativeBilling, {type StoreOffer, type StorePurchase} from './specs/NativeBilling';
+import NativeBilling, {
+  type StoreOffer,
+  type StorePurchase,
+} from './specs/NativeBilling';
 
 jest.mock('./specs/NativeBilling', () => ({
   getOffers: jest.fn(),
@@ -14,9 +17,18 @@ jest.mock('./specs/NativeBilling', () => ({
 const nativeModule = jest.mocked(NativeBilling);
 const NOW = new Date('2027-06-20T12:00:00Z');
 
-const baseOffer: StoreOffer = {productId: 'app.wakeline.yearly', offerToken: 'base', displayPrice: '29,99 €', priceMicros: 29_990_000};
+const baseOffer: StoreOffer = {
+  productId: 'app.wakeline.yearly',
+  offerToken: 'base',
+  displayPrice: '29,99 €',
+  priceMicros: 29_990_000,
+};
 const trialOffer = {...baseOffer, offerToken: 'trial', trialPeriod: 'P1W'};
-const playPurchase: StorePurchase = {productId: 'app.wakeline.weekly', purchasedAtMs: Date.parse('2027-06-01T12:00:00Z'), isPending: false};
+const playPurchase: StorePurchase = {
+  productId: 'app.wakeline.weekly',
+  purchasedAtMs: Date.parse('2027-06-01T12:00:00Z'),
+  isPending: false,
+};
 
 beforeEach(() => {
   jest.resetAllMocks();
@@ -31,7 +43,12 @@ describe('getPlans', () => {
   test("returns the store's price and the trial that the account is eligible for", async () => {
     nativeModule.getOffers.mockResolvedValue([baseOffer, trialOffer]);
     expect(await storeBilling.getPlans()).toEqual([
-      {id: 'yearly', displayPrice: '29,99 €', priceMicros: 29_990_000, trial: {count: 7, unit: 'day'}},
+      {
+        id: 'yearly',
+        displayPrice: '29,99 €',
+        priceMicros: 29_990_000,
+        trial: {count: 7, unit: 'day'},
+      },
     ]);
   });
 
@@ -53,16 +70,24 @@ describe('purchase', () => {
 
   test('buys the trial offer when there is one', async () => {
     await storeBilling.purchase('yearly');
-    expect(nativeModule.purchase).toHaveBeenCalledWith('app.wakeline.yearly', 'trial');
+    expect(nativeModule.purchase).toHaveBeenCalledWith(
+      'app.wakeline.yearly',
+      'trial',
+    );
   });
 
-  test.each(['purchased', 'pending', 'cancelled'])('reports a %s result', async result => {
-    nativeModule.purchase.mockResolvedValue(result);
-    expect(await storeBilling.purchase('yearly')).toBe(result);
-  });
+  test.each(['purchased', 'pending', 'cancelled'])(
+    'reports a %s result',
+    async result => {
+      nativeModule.purchase.mockResolvedValue(result);
+      expect(await storeBilling.purchase('yearly')).toBe(result);
+    },
+  );
 
   test('rejects a plan that the store does not offer', async () => {
-    await expect(storeBilling.purchase('weekly')).rejects.toThrow('app.wakeline.weekly');
+    await expect(storeBilling.purchase('weekly')).rejects.toThrow(
+      'app.wakeline.weekly',
+    );
   });
 });
 
@@ -77,24 +102,44 @@ describe('getEntitlement', () => {
   });
 
   test('is inactive while the payment is pending', async () => {
-    expect(await getEntitlementFor({...playPurchase, isPending: true})).toEqual(INACTIVE_ENTITLEMENT);
+    expect(await getEntitlementFor({...playPurchase, isPending: true})).toEqual(
+      INACTIVE_ENTITLEMENT,
+    );
   });
 
   test("uses the App Store's expiry and trial state", async () => {
     const expiresAt = '2027-06-25T08:00:00.000Z';
-    expect(await getEntitlementFor({...playPurchase, expiresAtMs: Date.parse(expiresAt), isTrial: true})).toEqual({
-      active: true, plan: 'weekly', inTrial: true, expiresAt,
+    expect(
+      await getEntitlementFor({
+        ...playPurchase,
+        expiresAtMs: Date.parse(expiresAt),
+        isTrial: true,
+      }),
+    ).toEqual({
+      active: true,
+      plan: 'weekly',
+      inTrial: true,
+      expiresAt,
     });
   });
 
   test("stays active during the App Store's billing grace period", async () => {
-    expect(await getEntitlementFor({...playPurchase, expiresAtMs: Date.parse('2027-06-10')})).toMatchObject({
-      active: true, expiresAt: NOW.toISOString(),
+    expect(
+      await getEntitlementFor({
+        ...playPurchase,
+        expiresAtMs: Date.parse('2027-06-10'),
+      }),
+    ).toMatchObject({
+      active: true,
+      expiresAt: NOW.toISOString(),
     });
   });
 
   test('expires at the next renewal when Google Play gives no expiry', async () => {
-    expect(await getEntitlementFor(playPurchase)).toMatchObject({active: true, expiresAt: '2027-06-22T12:00:00.000Z'});
+    expect(await getEntitlementFor(playPurchase)).toMatchObject({
+      active: true,
+      expiresAt: '2027-06-22T12:00:00.000Z',
+    });
   });
 
   test('acknowledges only paid, unacknowledged purchases', async () => {
@@ -108,7 +153,9 @@ describe('getEntitlement', () => {
 
   test('is active although the acknowledgement fails', async () => {
     nativeModule.acknowledgePurchase.mockRejectedValue(new Error('offline'));
-    expect(await getEntitlementFor({...playPurchase, unacknowledgedToken: 'paid'})).toMatchObject({active: true});
+    expect(
+      await getEntitlementFor({...playPurchase, unacknowledgedToken: 'paid'}),
+    ).toMatchObject({active: true});
   });
 });
 

@@ -1,26 +1,38 @@
-import notifee, {type Event, EventType} from '@notifee/react-native';
+import notifee, {
+  type Event,
+  EventType,
+  type Notification,
+} from '@notifee/react-native';
 import {Linking} from 'react-native';
 import type {DeepLinks} from '../services/deepLinks';
 
+const getNotificationUrl = (notification?: Notification) => {
+  const url = notification?.data?.url;
+  return typeof url === 'string' ? url : null;
+};
+
 export const deviceDeepLinks: DeepLinks = {
+  getLaunchUrl: async () =>
+    (await Linking.getInitialURL()) ??
+    getNotificationUrl((await notifee.getInitialNotification())?.notification),
+
   subscribe: onUrl => {
-    const reportUrl = (url: unknown) => {
-      if (typeof url === 'string') {
+    const handleNotificationEvent = async ({type, detail}: Event) => {
+      const url = getNotificationUrl(detail.notification);
+      if (type === EventType.PRESS && url) {
         onUrl(url);
       }
     };
-    const reportPress = async ({type, detail}: Event) => {
-      if (type === EventType.PRESS) {
-        reportUrl(detail.notification?.data?.url);
-      }
+    notifee.onBackgroundEvent(handleNotificationEvent);
+    const unsubscribeFromNotifee = notifee.onForegroundEvent(
+      handleNotificationEvent,
+    );
+    const linkSubscription = Linking.addEventListener('url', ({url}) =>
+      onUrl(url),
+    );
+    return () => {
+      unsubscribeFromNotifee();
+      linkSubscription.remove();
     };
-
-    Linking.getInitialURL().then(reportUrl);
-    Linking.addEventListener('url', ({url}) => reportUrl(url));
-    notifee
-      .getInitialNotification()
-      .then(initial => reportUrl(initial?.notification.data?.url));
-    notifee.onForegroundEvent(reportPress);
-    notifee.onBackgroundEvent(reportPress);
   },
 };

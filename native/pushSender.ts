@@ -4,6 +4,7 @@ import notifee, {
   type Notification,
   TriggerType,
 } from '@notifee/react-native';
+import {Linking} from 'react-native';
 import type {PushSender} from '../services/pushSender';
 
 /** Notifee rejects a trigger that is no longer in the future when it validates it. */
@@ -52,4 +53,6 @@ export const notifeePushSender: PushSender = {
   cancel: cruiseId => notifee.cancelNotification(getNotificationId(cruiseId)),
 
   cancelAll: () => notifee.cancelAllNotifications(),
+
+  openSettings: () => Linking.openSettings(),
 };

@@ -2,12 +2,16 @@ import {createAsyncStorage} from '@react-native-async-storage/async-storage';
 import Config from 'react-native-config';
 import type {Services} from '../services/services';
 import {createCrashReporter} from './crashReporter';
+import {storeBilling} from './billing';
+import {deviceDeepLinks} from './deepLinks';
 import {device, haptics, networkMonitor} from './device';
 import {dialogs} from './dialogs';
 import {deviceLocation} from './location';
 import {googleMap} from './map';
 import {createNativeNavigator} from './navigation/navigator';
+import {notifeePushSender} from './pushSender';
 import {tokenStore} from './tokenStore';
+import {sharedWidgetStore} from './widgetStore';
 
 const getApiUrl = (): string => {
   if (!Config.API_URL) {
@@ -19,6 +23,8 @@ const getApiUrl = (): string => {
 export const createNativeServices = (): Services => ({
   apiUrl: getApiUrl(),
   crashReporter: createCrashReporter(Config.SENTRY_DSN),
+  billing: storeBilling,
+  deepLinks: deviceDeepLinks,
   device,
   dialogs,
   haptics,
@@ -26,6 +32,8 @@ export const createNativeServices = (): Services => ({
   map: googleMap,
   navigator: createNativeNavigator(),
   networkMonitor,
+  pushSender: notifeePushSender,
   storage: createAsyncStorage('wakeline'),
   tokenStore,
+  widgetStore: sharedWidgetStore,
 });

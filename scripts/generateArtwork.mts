@@ -16,7 +16,7 @@ const ICON_BOX: ViewBox = [166, 20, 190, 190];
 // Launchers show only the central two thirds of an adaptive icon.
 const ADAPTIVE_ICON_BOX: ViewBox = [111, -22, 300, 300];
 const LAUNCH_BOX: ViewBox = [146, -200, 230, 498];
-const SMALL_WIDGET_BOX: ViewBox = [96, -40, 262, 262];
+const SMALL_WIDGET_BOX: ViewBox = [96, -48, 262, 262];
 const MEDIUM_WIDGET_BOX: ViewBox = [-20, 34, 384, 180];
 
 const sceneElements = readFileSync(

@@ -1,5 +1,7 @@
 /** wakeline:// URLs, which taps on widgets and notifications open. */
 export interface DeepLinks {
-  /** Reports the URL that launched the app, then each later one. A URL can repeat. */
-  subscribe(onUrl: (url: string) => void): void;
+  /** The URL that launched the app, or on Android the current activity. */
+  getLaunchUrl(): Promise<string | null>;
+  /** Reports URLs that arrive while the app runs. iOS also reports the launch URL here. */
+  subscribe(onUrl: (url: string) => void): () => void;
 }

@@ -15,4 +15,6 @@ export interface PushSender {
   cancel(cruiseId: string): Promise<void>;
   /** Removes every scheduled and delivered notification. */
   cancelAll(): Promise<void>;
+  /** Opens the system settings, where a refused permission can be granted. */
+  openSettings(): Promise<void>;
 }

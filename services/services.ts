@@ -1,16 +1,22 @@
 import type {CrashReporter} from './crashReporter';
+import type {Billing} from './billing';
+import type {DeepLinks} from './deepLinks';
 import type {Device, Haptics, NetworkMonitor} from './device';
 import type {Dialogs} from './dialogs';
 import type {LocationProvider} from './location';
 import type {MapRenderer} from './map';
 import type {Navigator} from './navigator';
+import type {PushSender} from './pushSender';
 import type {KeyValueStorage, TokenStore} from './storage';
+import type {WidgetStore} from './widgetStore';
 
 /** Everything that only a phone provides. An entry point passes these to `startApp`. */
 export interface Services {
   /** The server's base URL, without a trailing slash. */
   apiUrl: string;
   crashReporter: CrashReporter;
+  billing: Billing;
+  deepLinks: DeepLinks;
   device: Device;
   dialogs: Dialogs;
   haptics: Haptics;
@@ -18,6 +24,8 @@ export interface Services {
   map: MapRenderer;
   navigator: Navigator;
   networkMonitor: NetworkMonitor;
+  pushSender: PushSender;
   storage: KeyValueStorage;
   tokenStore: TokenStore;
+  widgetStore: WidgetStore;
 }

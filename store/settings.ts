@@ -4,11 +4,16 @@ import type {ThemePreference} from '../theme/theme';
 
 export interface SettingsState {
   theme: ThemePreference;
+  pushEnabled: boolean;
   /** A unit that is absent here follows the phone's locale. */
   unitOverrides: Partial<Units>;
 }
 
-const initialState: SettingsState = {theme: 'system', unitOverrides: {}};
+const initialState: SettingsState = {
+  theme: 'system',
+  pushEnabled: true,
+  unitOverrides: {},
+};
 
 export const settingsSlice = createSlice({
   name: 'settings',
@@ -17,16 +22,21 @@ export const settingsSlice = createSlice({
     setTheme: (state, {payload}: PayloadAction<ThemePreference>) => {
       state.theme = payload;
     },
+    setPushEnabled: (state, {payload}: PayloadAction<boolean>) => {
+      state.pushEnabled = payload;
+    },
     setUnitOverrides: (state, {payload}: PayloadAction<Partial<Units>>) => {
       state.unitOverrides = payload;
     },
   },
   selectors: {
     selectThemePreference: state => state.theme,
+    selectPushEnabled: state => state.pushEnabled,
     selectUnitOverrides: state => state.unitOverrides,
   },
 });
 
-export const {setTheme, setUnitOverrides} = settingsSlice.actions;
-export const {selectThemePreference, selectUnitOverrides} =
+export const {setTheme, setPushEnabled, setUnitOverrides} =
+  settingsSlice.actions;
+export const {selectThemePreference, selectPushEnabled, selectUnitOverrides} =
   settingsSlice.selectors;

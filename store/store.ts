@@ -10,6 +10,7 @@ import {createSession} from '../api/session';
 import type {Services} from '../services/services';
 import type {KeyValueStorage} from '../services/storage';
 import {fleetSlice} from './fleet';
+import {entitlementSlice} from './entitlement';
 import {lifecycleSlice} from './lifecycle';
 import {persistSlice} from './persistence/persistSlice';
 import {portsSlice} from './ports';
@@ -20,6 +21,8 @@ import {editTimestampMiddleware} from './sync/editTimestamps';
 import {syncStatusSlice} from './sync/syncStatus';
 import {createTableReducers} from './sync/tableReducers';
 import {usageSlice} from './usage';
+import {welcomeHomeSlice} from './welcomeHome';
+import {widgetConfigSlice} from './widgetConfig';
 
 const createRootReducer = (storage: KeyValueStorage, onSaveError: () => void) =>
   combineReducers({
@@ -27,11 +30,14 @@ const createRootReducer = (storage: KeyValueStorage, onSaveError: () => void) =>
     syncStatus: syncStatusSlice.reducer,
     api: baseApi.reducer,
     fleet: persistSlice(fleetSlice, storage, {version: 1}),
+    entitlement: persistSlice(entitlementSlice, storage, {version: 1}),
     lifecycle: lifecycleSlice.reducer,
     ports: persistSlice(portsSlice, storage, {version: 1}),
     quotes: persistUserData(quotesSlice, {storage, onSaveError}, {version: 1}),
     usage: persistSlice(usageSlice, storage, {version: 1}),
     settings: persistSlice(settingsSlice, storage, {version: 1}),
+    welcomeHome: persistSlice(welcomeHomeSlice, storage, {version: 1}),
+    widgetConfig: persistSlice(widgetConfigSlice, storage, {version: 1}),
   });
 
 export const createAppStore = (services: Services) => {

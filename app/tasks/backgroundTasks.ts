@@ -1,5 +1,6 @@
 import type {BackgroundTask} from '../context';
 import {startAccountGonePrompt} from './accountGonePrompt';
+import {startEntitlementChecks} from './entitlementChecks';
 import {startLifecycleEvents} from './lifecycleEvents';
 import {startNativeTheme} from './nativeTheme';
 import {startPortsRefresh} from './portsRefresh';
@@ -8,6 +9,7 @@ import {startQuoteQueue} from './quoteQueue';
 import {startRootNavigation} from './rootNavigation';
 import {startSync} from './sync';
 import {startUsageEvents} from './usageEvents';
+import {startWelcomeHome} from './welcomeHome';
 
 /** Started in this order, once the stored state has loaded. */
 export const backgroundTasks: BackgroundTask[] = [
@@ -21,4 +23,6 @@ export const backgroundTasks: BackgroundTask[] = [
   startPortsRefresh,
   startQuoteQueue,
   startUsageEvents,
+  startEntitlementChecks,
+  startWelcomeHome,
 ];

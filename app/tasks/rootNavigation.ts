@@ -1,5 +1,78 @@
-import type {BackgroundTask} from '../context';
+import {parseCruiseUrl} from '../../helpers/cruiseLinks';
+import {isValidOffline} from '../../helpers/subscription';
+import {selectCruiseById} from '../../store/cruises';
+import {
+  refreshEntitlement,
+  selectEntitlement,
+  selectIsSubscribed,
+} from '../../store/entitlement';
+import {subscribeToSelector} from '../../store/listeners';
+import type {AppContext, BackgroundTask} from '../context';
 import {getTabs} from '../tabs';
 
-export const startRootNavigation: BackgroundTask = ({services: {navigator}}) =>
-  navigator.subscribeToLaunch(() => navigator.setTabsRoot(getTabs()));
+/** Opens My Cruises, with the linked cruise above it if that still exists. */
+const openUrl = ({store, services: {navigator}}: AppContext, url: string) => {
+  const link = parseCruiseUrl(url);
+  if (!link) {
+    return;
+  }
+  const cruise =
+    link.cruiseId && selectCruiseById(store.getState(), link.cruiseId);
+  navigator.openTab(
+    'MyCruises',
+    cruise ? ['CruiseDetail', {cruiseId: cruise.id}] : undefined,
+  );
+};
+
+/** Shows the tabs while subscribed and the Paywall otherwise. A deep link waits for the tabs. */
+export const startRootNavigation: BackgroundTask = context => {
+  const {store, services} = context;
+  const {navigator, deepLinks} = services;
+  let canSetRoot = false;
+  let areTabsShown = false;
+  let pendingUrl: string | null = null;
+
+  const openPendingUrl = () => {
+    if (areTabsShown && pendingUrl) {
+      openUrl(context, pendingUrl);
+      pendingUrl = null;
+    }
+  };
+
+  const setRoot = async () => {
+    if (!canSetRoot) {
+      return;
+    }
+    areTabsShown = false;
+    if (selectIsSubscribed(store.getState())) {
+      await navigator.setTabsRoot(getTabs());
+      areTabsShown = selectIsSubscribed(store.getState());
+      openPendingUrl();
+    } else {
+      await navigator.setScreenRoot('Paywall');
+    }
+  };
+
+  const handleLaunch = async () => {
+    canSetRoot = false;
+    areTabsShown = false;
+    const entitlementCheck = store.dispatch(refreshEntitlement());
+    // A valid cache opens the tabs at once. Without one, waiting avoids a flash of the wrong root.
+    if (!isValidOffline(selectEntitlement(store.getState()), new Date())) {
+      await entitlementCheck;
+    }
+    pendingUrl = (await deepLinks.getLaunchUrl()) ?? pendingUrl;
+    canSetRoot = true;
+    await setRoot();
+  };
+
+  const unsubscribeFunctions = [
+    subscribeToSelector(store, selectIsSubscribed, setRoot),
+    navigator.subscribeToLaunch(handleLaunch),
+    deepLinks.subscribe(url => {
+      pendingUrl = url;
+      openPendingUrl();
+    }),
+  ];
+  return () => unsubscribeFunctions.forEach(unsubscribe => unsubscribe());
+};

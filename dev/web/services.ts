@@ -1,16 +1,21 @@
 import {version} from '../../package.json';
 import type {Navigator} from '../../services/navigator';
 import type {Services} from '../../services/services';
+import {createFakeDeepLinks} from '../../test/fakes/deepLinks';
+import {previewBilling} from './billing';
 import {dialogs} from './dialogs';
 import {browserLocation} from './location';
 import {canvasMap} from './map';
 import {networkMonitor} from './networkMonitor';
+import {recorders} from './recorders';
 import {storage, tokenStore} from './storage';
 
 export const createPreviewServices = (navigator: Navigator): Services => ({
   // vite.config.mts proxies this path to the server.
   apiUrl: `${window.location.origin}/api`,
   crashReporter: {start: () => {}},
+  billing: previewBilling,
+  deepLinks: createFakeDeepLinks(),
   device: {
     getAppVersion: () => version,
     getTimeZone: () => Intl.DateTimeFormat().resolvedOptions().timeZone,
@@ -25,6 +30,8 @@ export const createPreviewServices = (navigator: Navigator): Services => ({
   map: canvasMap,
   navigator,
   networkMonitor,
+  pushSender: recorders.pushSender,
   storage,
   tokenStore,
+  widgetStore: recorders.widgetStore,
 });

@@ -1,10 +1,14 @@
+import {createRecordingPushSender} from '../../dev/recordingPushSender';
 import type {Navigator} from '../../services/navigator';
 import type {Services} from '../../services/services';
+import {createFakeBilling} from './billing';
+import {createFakeDeepLinks} from './deepLinks';
 import {createFakeDialogs} from './dialogs';
 import {createFakeLocation} from './location';
 import {createFakeMap} from './map';
 import {createFakeNetworkMonitor} from './networkMonitor';
 import {createMemoryStorage, createMemoryTokenStore} from './storage';
+import {createMemoryWidgetStore} from './widgetStore';
 
 /** `navigator` may be left out when no screen is mounted. */
 export const createFakeServices = (
@@ -14,6 +18,8 @@ export const createFakeServices = (
   ({
     apiUrl,
     crashReporter: {start: () => {}},
+    billing: createFakeBilling(),
+    deepLinks: createFakeDeepLinks(),
     device: {
       getAppVersion: () => '1.0.0',
       getTimeZone: (): string => 'UTC',
@@ -29,8 +35,10 @@ export const createFakeServices = (
     map: createFakeMap(),
     navigator,
     networkMonitor: createFakeNetworkMonitor(),
+    pushSender: createRecordingPushSender(),
     storage: createMemoryStorage(),
     tokenStore: createMemoryTokenStore(),
+    widgetStore: createMemoryWidgetStore(),
   }) satisfies Services;
 
 export type FakeServices = ReturnType<typeof createFakeServices>;

@@ -1,0 +1,16 @@
+import {createMessages} from '../../i18n/createMessages';
+
+export const messages = createMessages('widgetSettings', {
+  title: 'Widget',
+  mediumPreview: 'Medium widget: {text}',
+  smallPreview: 'Small widget: {text}',
+  style: 'Style',
+  classic: 'Classic',
+  ocean: 'Ocean',
+  minimal: 'Minimal',
+  target: 'Count down to',
+  nextCruise: 'Next upcoming cruise',
+  nextCruiseHint: 'Moves on by itself',
+  addCruise: 'Add your next cruise',
+  instructions: 'To add it, touch and hold your home screen, then choose Wakeline.',
+});
