@@ -50,6 +50,22 @@ const LAYOUTS = {
   centred: {ship: 'translate(62 91) scale(1.12)', sun: {cx: 286, r: 42}},
 };
 
+/** The sun, the sea and the ship, as children of an `Svg`. */
+export const Seascape = ({layout}: {layout: keyof typeof LAYOUTS}) => {
+  const {ship, sun} = LAYOUTS[layout];
+  return (
+    <>
+      <Circle {...sun} cy={115.6} fill="#FFE2B8" opacity={0.92} />
+      <Path d={getWavePath(-20, 162.6, 5)} fill="#1673BD" />
+      <G transform={ship}>
+        <CruiseShip />
+      </G>
+      <Path d={getWavePath(-70, 171.6, 6)} fill="#0D5A9E" />
+      <Path d={getWavePath(-35, 184.6, 7)} fill={SEA_COLOR} />
+    </>
+  );
+};
+
 /** The sunset artwork. It sits at the bottom of its parent, and the sky fills any height above it. */
 export const OceanScene = ({
   layout = 'corner',
@@ -57,7 +73,6 @@ export const OceanScene = ({
   layout?: keyof typeof LAYOUTS;
 }) => {
   const gradientId = useId().replace(/\W/g, '');
-  const {ship, sun} = LAYOUTS[layout];
   return (
     <View aria-hidden style={styles.sky}>
       <View style={styles.artwork}>
@@ -78,13 +93,7 @@ export const OceanScene = ({
             height={SCENE_HEIGHT * 0.99}
             fill={`url(#${gradientId})`}
           />
-          <Circle {...sun} cy={115.6} fill="#FFE2B8" opacity={0.92} />
-          <Path d={getWavePath(-20, 162.6, 5)} fill="#1673BD" />
-          <G transform={ship}>
-            <CruiseShip />
-          </G>
-          <Path d={getWavePath(-70, 171.6, 6)} fill="#0D5A9E" />
-          <Path d={getWavePath(-35, 184.6, 7)} fill={SEA_COLOR} />
+          <Seascape layout={layout} />
         </Svg>
       </View>
     </View>

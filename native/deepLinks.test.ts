@@ -2,7 +2,9 @@ import notifee, {EventType} from '@notifee/react-native';
 import {Linking} from 'react-native';
 import {deviceDeepLinks} from './deepLinks';
 
-jest.mock('@notifee/react-native', () => require('@notifee/react-native/jest-mock'));
+jest.mock('@notifee/react-native', () =>
+  require('@notifee/react-native/jest-mock'),
+);
 
 const URL = 'wakeline://cruises/c1';
 const notification = {data: {url: URL}};
@@ -24,7 +26,9 @@ describe('getLaunchUrl', () => {
   });
 
   test('is the URL of the tapped notification', async () => {
-    jest.mocked(notifee.getInitialNotification).mockResolvedValue({notification, pressAction: {id: 'default'}});
+    jest
+      .mocked(notifee.getInitialNotification)
+      .mockResolvedValue({notification, pressAction: {id: 'default'}});
     expect(await deviceDeepLinks.getLaunchUrl()).toBe(URL);
   });
 });
@@ -41,13 +45,20 @@ describe('subscribe', () => {
     expect(onUrl).toHaveBeenCalledWith(URL);
   });
 
-  test.each(['onForegroundEvent', 'onBackgroundEvent'] as const)('reports a notification tap from %s', method => {
-    jest.mocked(notifee[method]).mock.calls[0]?.[0]({type: EventType.PRESS, detail: {notification}});
-    expect(onUrl).toHaveBeenCalledWith(URL);
-  });
+  test.each(['onForegroundEvent', 'onBackgroundEvent'] as const)(
+    'reports a notification tap from %s',
+    method => {
+      jest
+        .mocked(notifee[method])
+        .mock.calls[0]?.[0]({type: EventType.PRESS, detail: {notification}});
+      expect(onUrl).toHaveBeenCalledWith(URL);
+    },
+  );
 
   test('ignores the delivery of a notification', () => {
-    jest.mocked(notifee.onForegroundEvent).mock.calls[0]?.[0]({type: EventType.DELIVERED, detail: {notification}});
+    jest
+      .mocked(notifee.onForegroundEvent)
+      .mock.calls[0]?.[0]({type: EventType.DELIVERED, detail: {notification}});
     expect(onUrl).not.toHaveBeenCalled();
   });
 });

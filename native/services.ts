@@ -8,6 +8,7 @@ import {device, haptics, networkMonitor} from './device';
 import {dialogs} from './dialogs';
 import {deviceLocation} from './location';
 import {googleMap} from './map';
+import {NativeGradient} from './NativeGradient';
 import {createNativeNavigator} from './navigation/navigator';
 import {notifeePushSender} from './pushSender';
 import {tokenStore} from './tokenStore';
@@ -27,6 +28,7 @@ export const createNativeServices = (): Services => ({
   deepLinks: deviceDeepLinks,
   device,
   dialogs,
+  Gradient: NativeGradient,
   haptics,
   location: deviceLocation,
   map: googleMap,

@@ -6,7 +6,9 @@ import {sharedWidgetStore} from './widgetStore';
 jest.mock('./specs/NativeWidgets', () => ({reloadWidgets: jest.fn()}));
 jest.mock('react-native', () => {
   const reactNative = jest.requireActual('react-native');
-  reactNative.NativeModules.RNReactNativeSharedGroupPreferences = {setItem: jest.fn()};
+  reactNative.NativeModules.RNReactNativeSharedGroupPreferences = {
+    setItem: jest.fn(),
+  };
   return reactNative;
 });
 
@@ -15,7 +17,9 @@ const snapshot = {cruiseName: 'Noordam', style: 'ocean'} as WidgetSnapshot;
 
 /** The library's native side reports success as a null error code. */
 const answerWith = (errorCode: number | null) =>
-  setItem.mockImplementation((...args: unknown[]) => (args[4] as (code: number | null) => void)(errorCode));
+  setItem.mockImplementation((...args: unknown[]) =>
+    (args[4] as (code: number | null) => void)(errorCode),
+  );
 
 beforeEach(() => {
   jest.clearAllMocks();
@@ -25,7 +29,11 @@ beforeEach(() => {
 test("stores the snapshot as JSON in the App Group and Android's private preferences", async () => {
   await sharedWidgetStore.writeSnapshot(snapshot);
   expect(setItem).toHaveBeenCalledWith(
-    'widgetSnapshot', JSON.stringify(snapshot), 'group.app.wakeline', {useAndroidSharedPreferences: true}, expect.any(Function),
+    'widgetSnapshot',
+    JSON.stringify(snapshot),
+    'group.app.wakeline',
+    {useAndroidSharedPreferences: true},
+    expect.any(Function),
   );
 });
 

@@ -1,4 +1,5 @@
 // Renders the app icons, launch screens and widget backgrounds from the ocean scene.
+import type {Buffer} from 'node:buffer';
 import {mkdirSync, readFileSync, writeFileSync} from 'node:fs';
 import {dirname} from 'node:path';
 import {Resvg} from '@resvg/resvg-js';

@@ -3,6 +3,7 @@ import type {Billing} from './billing';
 import type {DeepLinks} from './deepLinks';
 import type {Device, Haptics, NetworkMonitor} from './device';
 import type {Dialogs} from './dialogs';
+import type {GradientView} from './gradient';
 import type {LocationProvider} from './location';
 import type {MapRenderer} from './map';
 import type {Navigator} from './navigator';
@@ -19,6 +20,7 @@ export interface Services {
   deepLinks: DeepLinks;
   device: Device;
   dialogs: Dialogs;
+  Gradient: GradientView;
   haptics: Haptics;
   location: LocationProvider;
   map: MapRenderer;

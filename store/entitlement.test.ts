@@ -1,8 +1,15 @@
 import {subDays} from 'date-fns/subDays';
 import {REQUEST_TIMEOUT_MS} from '../api/request';
-import {createActiveEntitlement, createUnsubscribedBilling} from '../test/fakes/billing';
+import {
+  createActiveEntitlement,
+  createUnsubscribedBilling,
+} from '../test/fakes/billing';
 import {createFakeServices} from '../test/fakes/services';
-import {refreshEntitlement, selectIsSubscribed, setEntitlement} from './entitlement';
+import {
+  refreshEntitlement,
+  selectIsSubscribed,
+  setEntitlement,
+} from './entitlement';
 import {connectionLost} from './lifecycle';
 import {createAppStore} from './store';
 
@@ -31,11 +38,14 @@ test('a lapse that the store confirms takes effect at once', async () => {
 test.each([
   [2, true],
   [4, false],
-])('without a network, %i days after expiry, subscribed is %s', async (dayCount, expected) => {
-  const {store, checkIsSubscribed} = createExpiredSubscriber(dayCount);
-  store.dispatch(connectionLost());
-  expect(await checkIsSubscribed()).toBe(expected);
-});
+])(
+  'without a network, %i days after expiry, subscribed is %s',
+  async (dayCount, expected) => {
+    const {store, checkIsSubscribed} = createExpiredSubscriber(dayCount);
+    store.dispatch(connectionLost());
+    expect(await checkIsSubscribed()).toBe(expected);
+  },
+);
 
 test('the cache holds on a network that does not reach the store', async () => {
   const {billing, checkIsSubscribed} = createExpiredSubscriber(2);

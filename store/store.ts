@@ -36,8 +36,16 @@ const createRootReducer = (storage: KeyValueStorage, onSaveError: () => void) =>
     quotes: persistUserData(quotesSlice, {storage, onSaveError}, {version: 1}),
     usage: persistSlice(usageSlice, storage, {version: 1}),
     settings: persistSlice(settingsSlice, storage, {version: 1}),
-    welcomeHome: persistSlice(welcomeHomeSlice, storage, {version: 1}),
-    widgetConfig: persistSlice(widgetConfigSlice, storage, {version: 1}),
+    welcomeHome: persistUserData(
+      welcomeHomeSlice,
+      {storage, onSaveError},
+      {version: 1},
+    ),
+    widgetConfig: persistUserData(
+      widgetConfigSlice,
+      {storage, onSaveError},
+      {version: 1},
+    ),
   });
 
 export const createAppStore = (services: Services) => {

@@ -10,6 +10,7 @@ import {startRootNavigation} from './rootNavigation';
 import {startSync} from './sync';
 import {startUsageEvents} from './usageEvents';
 import {startWelcomeHome} from './welcomeHome';
+import {startWidgetUpdates} from './widgetUpdates';
 
 /** Started in this order, once the stored state has loaded. */
 export const backgroundTasks: BackgroundTask[] = [
@@ -25,4 +26,5 @@ export const backgroundTasks: BackgroundTask[] = [
   startUsageEvents,
   startEntitlementChecks,
   startWelcomeHome,
+  startWidgetUpdates,
 ];

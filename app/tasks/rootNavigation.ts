@@ -11,14 +11,17 @@ import type {AppContext, BackgroundTask} from '../context';
 import {getTabs} from '../tabs';
 
 /** Opens My Cruises, with the linked cruise above it if that still exists. */
-const openUrl = ({store, services: {navigator}}: AppContext, url: string) => {
+const openUrl = async (
+  {store, services: {navigator}}: AppContext,
+  url: string,
+) => {
   const link = parseCruiseUrl(url);
   if (!link) {
     return;
   }
   const cruise =
     link.cruiseId && selectCruiseById(store.getState(), link.cruiseId);
-  navigator.openTab(
+  await navigator.openTab(
     'MyCruises',
     cruise ? ['CruiseDetail', {cruiseId: cruise.id}] : undefined,
   );
@@ -29,13 +32,20 @@ export const startRootNavigation: BackgroundTask = context => {
   const {store, services} = context;
   const {navigator, deepLinks} = services;
   let canSetRoot = false;
-  let areTabsShown = false;
+  let canOpenUrl = false;
   let pendingUrl: string | null = null;
 
-  const openPendingUrl = () => {
-    if (areTabsShown && pendingUrl) {
-      openUrl(context, pendingUrl);
+  // iOS reports a launch URL twice, so a URL that arrives during navigation is dropped.
+  const openPendingUrl = async () => {
+    if (!canOpenUrl || !pendingUrl) {
+      return;
+    }
+    canOpenUrl = false;
+    try {
+      await openUrl(context, pendingUrl);
+    } finally {
       pendingUrl = null;
+      canOpenUrl = selectIsSubscribed(store.getState());
     }
   };
 
@@ -43,10 +53,10 @@ export const startRootNavigation: BackgroundTask = context => {
     if (!canSetRoot) {
       return;
     }
-    areTabsShown = false;
+    canOpenUrl = false;
     if (selectIsSubscribed(store.getState())) {
       await navigator.setTabsRoot(getTabs());
-      areTabsShown = selectIsSubscribed(store.getState());
+      canOpenUrl = selectIsSubscribed(store.getState());
       openPendingUrl();
     } else {
       await navigator.setScreenRoot('Paywall');
@@ -55,7 +65,7 @@ export const startRootNavigation: BackgroundTask = context => {
 
   const handleLaunch = async () => {
     canSetRoot = false;
-    areTabsShown = false;
+    canOpenUrl = false;
     const entitlementCheck = store.dispatch(refreshEntitlement());
     // A valid cache opens the tabs at once. Without one, waiting avoids a flash of the wrong root.
     if (!isValidOffline(selectEntitlement(store.getState()), new Date())) {

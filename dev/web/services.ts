@@ -3,6 +3,7 @@ import type {Navigator} from '../../services/navigator';
 import type {Services} from '../../services/services';
 import {createFakeDeepLinks} from '../../test/fakes/deepLinks';
 import {previewBilling} from './billing';
+import {CssGradient} from './CssGradient';
 import {dialogs} from './dialogs';
 import {browserLocation} from './location';
 import {canvasMap} from './map';
@@ -25,6 +26,7 @@ export const createPreviewServices = (navigator: Navigator): Services => ({
         : {temperature: 'celsius', length: 'metres', clock: '24h'},
   },
   dialogs,
+  Gradient: CssGradient,
   haptics: {playImpact: () => {}},
   location: browserLocation,
   map: canvasMap,

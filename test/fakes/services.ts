@@ -1,3 +1,4 @@
+import {View} from 'react-native';
 import {createRecordingPushSender} from '../../dev/recordingPushSender';
 import type {Navigator} from '../../services/navigator';
 import type {Services} from '../../services/services';
@@ -30,6 +31,7 @@ export const createFakeServices = (
       }),
     },
     dialogs: createFakeDialogs(),
+    Gradient: View,
     haptics: {playImpact: () => {}},
     location: createFakeLocation(),
     map: createFakeMap(),

@@ -13,6 +13,7 @@ import {SKY_COLOR} from '../../components/OceanScene';
 import {SkeletonList} from '../../components/Skeleton';
 import {selectHasLapsed} from '../../store/entitlement';
 import {useAppSelector} from '../../store/hooks';
+import {DataSection} from './DataSection';
 import {FeatureList} from './FeatureList';
 import {Hero} from './Hero';
 import {messages} from './messages';
@@ -91,6 +92,7 @@ export const Paywall = () => {
               onPress={() => openScreen('PrivacyPolicy')}
             />
           </View>
+          <DataSection />
         </View>
       </ScrollView>
     </>

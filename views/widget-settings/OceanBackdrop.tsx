@@ -18,9 +18,17 @@ export const OceanBackdrop = ({size}: {size: WidgetSize}) => {
   const {viewBox, skyLocations} = FRAMES[size];
   return (
     <View aria-hidden style={StyleSheet.absoluteFill}>
-      <Gradient colors={SKY_COLORS} locations={skyLocations} style={StyleSheet.absoluteFill} />
+      <Gradient
+        colors={SKY_COLORS}
+        locations={skyLocations}
+        style={StyleSheet.absoluteFill}
+      />
       <View style={StyleSheet.absoluteFill}>
-        <Svg width="100%" height="100%" viewBox={viewBox} preserveAspectRatio="xMaxYMax slice">
+        <Svg
+          width="100%"
+          height="100%"
+          viewBox={viewBox}
+          preserveAspectRatio="xMaxYMax slice">
           <Seascape layout="corner" />
         </Svg>
       </View>

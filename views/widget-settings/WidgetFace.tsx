@@ -12,11 +12,14 @@ interface Props {
 }
 
 /** A home-screen widget has a fixed size, so its text does not follow the font scale. */
-const FixedText = (props: TextProps) => <Text allowFontScaling={false} numberOfLines={1} {...props} />;
+const FixedText = (props: TextProps) => (
+  <Text allowFontScaling={false} numberOfLines={1} {...props} />
+);
 
 const Headline = ({entry}: {entry: WidgetEntry}) =>
   entry.figure ? (
-    <FixedText style={[styles.figure, entry.figure.length > 2 && styles.longFigure]}>
+    <FixedText
+      style={[styles.figure, entry.figure.length > 2 && styles.longFigure]}>
       {entry.figure}
       <FixedText style={styles.unit}> {entry.unit}</FixedText>
     </FixedText>
@@ -51,13 +54,19 @@ const OceanFace = ({entry, size}: Props) => (
 const MinimalFace = ({entry}: Props) => {
   const {colors} = useTheme();
   return (
-    <View style={[styles.face, styles.minimal, {backgroundColor: colors.surface}]}>
+    <View
+      style={[styles.face, styles.minimal, {backgroundColor: colors.surface}]}>
       <FixedText
         numberOfLines={3}
-        style={[entry.figure ? styles.minimalFigure : styles.minimalMessage, {color: colors.text}]}>
+        style={[
+          entry.figure ? styles.minimalFigure : styles.minimalMessage,
+          {color: colors.text},
+        ]}>
         {entry.figure || entry.message}
       </FixedText>
-      <FixedText style={[textVariants.caption, {color: colors.textMuted}]}>{entry.caption}</FixedText>
+      <FixedText style={[textVariants.caption, {color: colors.textMuted}]}>
+        {entry.caption}
+      </FixedText>
     </View>
   );
 };
@@ -65,7 +74,10 @@ const MinimalFace = ({entry}: Props) => {
 const FACES = {classic: ClassicFace, ocean: OceanFace, minimal: MinimalFace};
 
 /** Draws a timeline entry as CountdownView.swift and WidgetViews.kt do. */
-export const WidgetFace = ({widgetStyle, ...props}: Props & {widgetStyle: WidgetStyle}) => {
+export const WidgetFace = ({
+  widgetStyle,
+  ...props
+}: Props & {widgetStyle: WidgetStyle}) => {
   const Face = FACES[widgetStyle];
   return <Face {...props} />;
 };
@@ -76,16 +88,30 @@ const {onImage: WHITE, text: NAVY} = themes.light.colors;
 const styles = StyleSheet.create({
   face: {flex: 1, padding: 14, justifyContent: 'space-between'},
   classic: {backgroundColor: NAVY},
-  classicHeader: {flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between'},
+  classicHeader: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+  },
   ocean: {paddingBottom: 8},
   minimal: {alignItems: 'center', justifyContent: 'center'},
   eyebrow: {...textVariants.overline, color: themes.dark.colors.accent},
-  figure: {fontFamily: fonts.display, fontSize: 52, lineHeight: 56, color: WHITE},
+  figure: {
+    fontFamily: fonts.display,
+    fontSize: 52,
+    lineHeight: 56,
+    color: WHITE,
+  },
   longFigure: {fontSize: 34},
   unit: {fontFamily: fonts.semiBold, fontSize: 15},
   message: {...textVariants.cardTitle, lineHeight: 24, color: WHITE},
   title: {...textVariants.label, color: WHITE},
   detail: {...textVariants.caption, color: themes.dark.colors.textMuted},
   minimalFigure: {fontFamily: fonts.regular, fontSize: 50, lineHeight: 58},
-  minimalMessage: {fontFamily: fonts.regular, fontSize: 22, lineHeight: 27, textAlign: 'center'},
+  minimalMessage: {
+    fontFamily: fonts.regular,
+    fontSize: 22,
+    lineHeight: 27,
+    textAlign: 'center',
+  },
 });

@@ -11,7 +11,9 @@ export const WidgetPreview = ({snapshot}: {snapshot: WidgetSnapshot}) => {
   const {formatMessage} = useIntl();
   const styles = useStyles();
   const [entry] = snapshot.timeline;
-  const text = [entry.message || `${entry.figure} ${entry.unit}`, entry.title].filter(Boolean).join(', ');
+  const text = [entry.message || `${entry.figure} ${entry.unit}`, entry.title]
+    .filter(Boolean)
+    .join(', ');
   return (
     <View style={styles.homeScreen}>
       {(['medium', 'small'] as const).map(size => (
@@ -29,7 +31,13 @@ export const WidgetPreview = ({snapshot}: {snapshot: WidgetSnapshot}) => {
 };
 
 const useStyles = createThemedStyles(({colors}) => ({
-  homeScreen: {padding: 14, gap: 10, alignItems: 'center', borderRadius: radii.hero, backgroundColor: colors.fill},
+  homeScreen: {
+    padding: 14,
+    gap: 10,
+    alignItems: 'center',
+    borderRadius: radii.hero,
+    backgroundColor: colors.fill,
+  },
   widget: {borderRadius: radii.hero, overflow: 'hidden'},
   medium: {width: '100%', maxWidth: 338, height: 158},
   small: {width: 158, height: 158},

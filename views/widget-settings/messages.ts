@@ -12,5 +12,6 @@ export const messages = createMessages('widgetSettings', {
   nextCruise: 'Next upcoming cruise',
   nextCruiseHint: 'Moves on by itself',
   addCruise: 'Add your next cruise',
-  instructions: 'To add it, touch and hold your home screen, then choose Wakeline.',
+  instructions:
+    'To add it, touch and hold your home screen, then choose Wakeline.',
 });

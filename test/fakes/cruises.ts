@@ -1,0 +1,16 @@
+import type {CruiseFields} from '../../store/cruises';
+
+export const createCruiseFields = (
+  overrides: Partial<CruiseFields> = {},
+): CruiseFields => ({
+  shipId: null,
+  shipName: 'Noordam',
+  line: null,
+  departDate: '2027-07-03',
+  returnDate: '2027-07-10',
+  embarkPortId: null,
+  destinations: [],
+  cabin: null,
+  memories: '',
+  ...overrides,
+});
