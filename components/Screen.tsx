@@ -1,4 +1,4 @@
-import type {PropsWithChildren, ReactNode} from 'react';
+import type {PropsWithChildren, ReactNode, Ref} from 'react';
 import {
   KeyboardAvoidingView,
   Platform,
@@ -50,6 +50,7 @@ interface ScrollContentProps extends ScrollViewProps {
   /** Enables pull to refresh. */
   onRefresh?: () => void;
   isRefreshing?: boolean;
+  ref?: Ref<ScrollView>;
 }
 
 /** A scrolling column with the screen margin and the standard gap. */

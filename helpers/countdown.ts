@@ -75,3 +75,12 @@ export const splitCruises = <Cruise extends CruiseDates>(
     past: sorted.filter(isPast).reverse(),
   };
 };
+
+export type TimeZonesByPortId = Record<string, string | undefined>;
+
+/** Returns the embark port's time zone, or `deviceTimeZone` when there is no port or its zone is unknown. */
+export const getCruiseTimeZone = (
+  {embarkPortId}: {embarkPortId: string | null},
+  timeZones: TimeZonesByPortId,
+  deviceTimeZone: string,
+): string => (embarkPortId && timeZones[embarkPortId]) || deviceTimeZone;

@@ -4,6 +4,7 @@ import type {Services} from '../services/services';
 import {createCrashReporter} from './crashReporter';
 import {storeBilling} from './billing';
 import {deviceDeepLinks} from './deepLinks';
+import {NativeDatePicker} from './datePicker';
 import {device, haptics, networkMonitor} from './device';
 import {dialogs} from './dialogs';
 import {deviceLocation} from './location';
@@ -26,6 +27,7 @@ export const createNativeServices = (): Services => ({
   crashReporter: createCrashReporter(Config.SENTRY_DSN),
   billing: storeBilling,
   deepLinks: deviceDeepLinks,
+  DatePicker: NativeDatePicker,
   device,
   dialogs,
   Gradient: NativeGradient,

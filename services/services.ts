@@ -1,6 +1,7 @@
 import type {CrashReporter} from './crashReporter';
 import type {Billing} from './billing';
 import type {DeepLinks} from './deepLinks';
+import type {DatePicker} from './datePicker';
 import type {Device, Haptics, NetworkMonitor} from './device';
 import type {Dialogs} from './dialogs';
 import type {GradientView} from './gradient';
@@ -18,6 +19,7 @@ export interface Services {
   crashReporter: CrashReporter;
   billing: Billing;
   deepLinks: DeepLinks;
+  DatePicker: DatePicker;
   device: Device;
   dialogs: Dialogs;
   Gradient: GradientView;

@@ -9,6 +9,7 @@ import {baseApi, type Dependencies} from '../api/baseApi';
 import {createSession} from '../api/session';
 import type {Services} from '../services/services';
 import type {KeyValueStorage} from '../services/storage';
+import {embarkTimeZonesSlice} from './embarkTimeZones';
 import {fleetSlice} from './fleet';
 import {entitlementSlice} from './entitlement';
 import {lifecycleSlice} from './lifecycle';
@@ -29,6 +30,7 @@ const createRootReducer = (storage: KeyValueStorage, onSaveError: () => void) =>
     ...createTableReducers({storage, onSaveError}),
     syncStatus: syncStatusSlice.reducer,
     api: baseApi.reducer,
+    embarkTimeZones: persistSlice(embarkTimeZonesSlice, storage, {version: 1}),
     fleet: persistSlice(fleetSlice, storage, {version: 1}),
     entitlement: persistSlice(entitlementSlice, storage, {version: 1}),
     lifecycle: lifecycleSlice.reducer,

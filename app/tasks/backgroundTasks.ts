@@ -1,6 +1,7 @@
 import type {BackgroundTask} from '../context';
 import {startAccountGonePrompt} from './accountGonePrompt';
 import {startEntitlementChecks} from './entitlementChecks';
+import {startEmbarkTimeZones} from './embarkTimeZones';
 import {startLifecycleEvents} from './lifecycleEvents';
 import {startNativeTheme} from './nativeTheme';
 import {startPortsRefresh} from './portsRefresh';
@@ -19,6 +20,7 @@ export const backgroundTasks: BackgroundTask[] = [
   startSaveFailureNotice,
   startSync,
   startAccountGonePrompt,
+  startEmbarkTimeZones,
   startNativeTheme,
   startRootNavigation,
   startPortsRefresh,

@@ -150,6 +150,18 @@ body {
   color: var(--textMuted);
 }
 
+.date-input {
+  align-self: stretch;
+  margin: 14px 14px 0;
+  padding: 12px;
+  border: 0;
+  border-radius: 12px;
+  outline: 0;
+  background: var(--fill);
+  color: var(--text);
+  font: 16px Inter-Regular;
+}
+
 .dialog {
   width: 280px;
   padding: 0;

@@ -9,6 +9,7 @@ import {browserLocation} from './location';
 import {canvasMap} from './map';
 import {networkMonitor} from './networkMonitor';
 import {recorders} from './recorders';
+import {PreviewDatePicker} from './PreviewDatePicker';
 import {storage, tokenStore} from './storage';
 
 export const createPreviewServices = (navigator: Navigator): Services => ({
@@ -17,6 +18,7 @@ export const createPreviewServices = (navigator: Navigator): Services => ({
   crashReporter: {start: () => {}},
   billing: previewBilling,
   deepLinks: createFakeDeepLinks(),
+  DatePicker: PreviewDatePicker,
   device: {
     getAppVersion: () => version,
     getTimeZone: () => Intl.DateTimeFormat().resolvedOptions().timeZone,

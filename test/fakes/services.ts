@@ -7,6 +7,7 @@ import {createFakeDeepLinks} from './deepLinks';
 import {createFakeDialogs} from './dialogs';
 import {createFakeLocation} from './location';
 import {createFakeMap} from './map';
+import {FakeDatePicker} from './FakeDatePicker';
 import {createFakeNetworkMonitor} from './networkMonitor';
 import {createMemoryStorage, createMemoryTokenStore} from './storage';
 import {createMemoryWidgetStore} from './widgetStore';
@@ -21,6 +22,7 @@ export const createFakeServices = (
     crashReporter: {start: () => {}},
     billing: createFakeBilling(),
     deepLinks: createFakeDeepLinks(),
+    DatePicker: FakeDatePicker,
     device: {
       getAppVersion: () => '1.0.0',
       getTimeZone: (): string => 'UTC',

@@ -1,0 +1,70 @@
+import {Formik} from 'formik';
+import {useState} from 'react';
+import {useIntl} from 'react-intl';
+import {object, type StringSchema} from 'yup';
+import {Button} from '../../components/Button';
+import {SheetTextField} from '../../components/forms/SheetTextField';
+import {commonMessages} from '../../components/messages';
+import {Sheet} from '../../components/Sheet';
+
+interface Props {
+  title: string;
+  label: string;
+  text: string;
+  schema: StringSchema;
+  deleteLabel: string;
+  /** Called with the trimmed text, and only if the user changed it. */
+  onSave: (text: string) => void;
+  onDelete: () => void;
+  onClose: () => void;
+}
+
+/** Edits or deletes something that consists of one text: a list's title or an item. */
+export const EditTextSheet = ({
+  title,
+  label,
+  text,
+  schema,
+  deleteLabel,
+  onSave,
+  onDelete,
+  onClose,
+}: Props) => {
+  const {formatMessage} = useIntl();
+  const [initialValues] = useState({text});
+
+  const saveText = (values: {text: string}) => {
+    if (values.text !== initialValues.text) {
+      onSave(values.text.trim());
+    }
+    onClose();
+  };
+
+  return (
+    <Sheet title={title} onClose={onClose}>
+      <Formik
+        initialValues={initialValues}
+        validationSchema={object({text: schema})}
+        onSubmit={saveText}>
+        {({submitForm}) => (
+          <>
+            <SheetTextField name="text" label={label} />
+            <Button
+              label={formatMessage(commonMessages.save)}
+              onPress={submitForm}
+            />
+            <Button
+              variant="plain"
+              color="danger"
+              label={deleteLabel}
+              onPress={() => {
+                onClose();
+                onDelete();
+              }}
+            />
+          </>
+        )}
+      </Formik>
+    </Sheet>
+  );
+};

@@ -1,0 +1,50 @@
+import {useFormikContext} from 'formik';
+import Search from 'lucide-react-native/icons/search';
+import Ship from 'lucide-react-native/icons/ship';
+import {useIntl} from 'react-intl';
+import {TextField} from '../../components/forms/TextField';
+import {IconButton} from '../../components/IconButton';
+import {useNavigation} from '../../components/navigation/useNavigation';
+import type {CruiseFormValues} from './formValues';
+import {messages} from './messages';
+
+/** The ship's name, typed or picked. Picking also fills the line. */
+export const ShipField = () => {
+  const {formatMessage} = useIntl();
+  const {openScreen} = useNavigation();
+  const {setValues} = useFormikContext<CruiseFormValues>();
+
+  const openPicker = () =>
+    openScreen('ShipPicker', {
+      onSelect: ship =>
+        setValues(values => ({
+          ...values,
+          ...ship,
+          line: ship.line ?? values.line,
+        })),
+    });
+
+  return (
+    <TextField
+      name="shipName"
+      label={formatMessage(messages.ship)}
+      placeholder={formatMessage(messages.shipPlaceholder)}
+      icon={Ship}
+      autoCapitalize="words"
+      autoCorrect={false}
+      onChangeText={shipName =>
+        setValues(values => ({...values, shipName, shipId: null}))
+      }
+      // Leaving the empty field for the picker is not an error.
+      onBlur={undefined}
+      control={
+        <IconButton
+          icon={Search}
+          size={20}
+          label={formatMessage(messages.findShip)}
+          onPress={openPicker}
+        />
+      }
+    />
+  );
+};
