@@ -22,6 +22,7 @@ import {Ports} from '../views/ports/Ports';
 import {QuoteRequest} from '../views/quote-request/QuoteRequest';
 import {RecoveryCode} from '../views/recovery-code/RecoveryCode';
 import {Search} from '../views/search/Search';
+import {ShipPicker} from '../views/search/ShipPicker';
 import {ShipDetail} from '../views/ship-detail/ShipDetail';
 import {WidgetSettings} from '../views/widget-settings/WidgetSettings';
 
@@ -44,6 +45,7 @@ export const routes: {[Name in RouteName]: Route<RouteParams[Name]>} = {
   More: {...ROOT, getComponent: () => More},
 
   Search: {...PUSHED, hasTopBar: false, getComponent: () => Search},
+  ShipPicker: {...MODAL, getComponent: () => ShipPicker},
   ShipDetail: {...PUSHED, getComponent: () => ShipDetail},
 
   PortDetail: {...PUSHED, getComponent: () => PortDetail},

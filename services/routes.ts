@@ -10,9 +10,10 @@ export interface RouteParams {
   MyCruises: NoParams;
   More: NoParams;
 
-  /** With `onSelect` the screen is a ship picker; `shipId` is null for a typed name. */
-  Search: {
-    onSelect?: (ship: {
+  Search: NoParams;
+  /** `shipId` is null for a typed name. */
+  ShipPicker: {
+    onSelect: (ship: {
       shipId: string | null;
       shipName: string;
       line: string | null;

@@ -16,7 +16,7 @@ import {
 } from './portLabels';
 import {Z_INDEXES} from './zIndexes';
 
-type Props = PortPin<MapPort> & {onPress?: (portId: string) => void};
+type Props = PortPin<MapPort> & {onPress?: (port: MapPort) => void};
 
 export const PortMarker = memo(({port, labelOffset, onPress}: Props) => {
   const {ViewMarker} = useServices().map;
@@ -35,7 +35,7 @@ export const PortMarker = memo(({port, labelOffset, onPress}: Props) => {
       zIndex={Z_INDEXES.port}
       snapshotKey={`${scheme} ${labelOffset} ${port.name}`}
       accessibilityLabel={formatMessage(messages.port, {name: port.name})}
-      onPress={onPress && (() => onPress(port.id))}>
+      onPress={onPress && (() => onPress(port))}>
       <View style={[styles.container, {height}]}>
         <View style={styles.pin} />
         {labelOffset !== null && (

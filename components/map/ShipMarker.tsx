@@ -12,7 +12,7 @@ type Props = {
   /** A prop, so that a clock tick re-renders only the ships that turn grey. */
   colorName: ShipColorName;
   isSelected?: boolean;
-  onPress?: (shipId: string) => void;
+  onPress?: (ship: Ship & Coordinate) => void;
 };
 
 export const ShipMarker = memo(
@@ -28,7 +28,7 @@ export const ShipMarker = memo(
         isSelected={isSelected}
         zIndex={isSelected ? Z_INDEXES.selectedShip : Z_INDEXES.ship}
         accessibilityLabel={`${ship.name}, ${ship.line}`}
-        onPress={onPress && (() => onPress(ship.id))}
+        onPress={onPress && (() => onPress(ship))}
       />
     );
   },

@@ -5,13 +5,16 @@ export const shipMessages = createMessages('ships', {
   anchoredOff: 'Anchored off {port}',
   distance: '{distance} nm',
   dockedIn: 'Docked in {port}',
+  eta: 'ETA {time} {zone}',
   lastSeen: 'Last seen {age}',
   noPosition: 'No position yet',
+  portZone: 'local',
   positionsFrom:
     '{isOffline, select, true {You’re offline.} other {Can’t update right now.}} Showing positions from {time}.',
   statusAtSpeed: '{status} · {speed} kn',
   toDestination: 'To {destination}',
   updated: 'updated {age}',
+  userZone: 'your time',
 });
 
 export const statusMessages = createMessages('ships.status', {

@@ -1,8 +1,7 @@
 import {useEffect, useMemo, useState} from 'react';
 
-import type {Ship} from '../../api/generated';
 import type {Coordinate} from '../../helpers/geo';
-import {findNearbyShips, type NearbyShip} from '../../helpers/nearbyShips';
+import {findNearbyShips} from '../../helpers/nearbyShips';
 import type {LocationProvider} from '../../services/location';
 import {useServices} from '../../services/useServices';
 import {selectShips} from '../../store/fleet';
@@ -30,20 +29,10 @@ export const locateDevice = async (
   }
 };
 
-/** Returns the cached ships within 50 nm of `origin`, nearest first. */
-export const useShipsAround = (
-  origin: Coordinate | undefined,
-): NearbyShip<Ship>[] => {
-  const ships = useAppSelector(selectShips);
-  return useMemo(
-    () => (origin ? findNearbyShips(ships, origin) : []),
-    [origin, ships],
-  );
-};
-
 /** Finds the ships near the device whenever the screen appears. Never prompts. */
 export const useNearbyShips = () => {
   const {location} = useServices();
+  const ships = useAppSelector(selectShips);
   const isVisible = useIsScreenVisible();
   const [result, setResult] = useState<LocationResult>({status: 'locating'});
 
@@ -53,5 +42,10 @@ export const useNearbyShips = () => {
     }
   }, [isVisible, location]);
 
-  return {status: result.status, nearbyShips: useShipsAround(result.origin)};
+  const {status, origin} = result;
+  const nearbyShips = useMemo(
+    () => (origin ? findNearbyShips(ships, origin) : []),
+    [origin, ships],
+  );
+  return {status, nearbyShips};
 };

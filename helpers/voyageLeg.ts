@@ -1,7 +1,7 @@
 import {millisecondsInHour} from 'date-fns/constants';
 
-import type {Port, PortCall, Ship} from '../../api/generated';
-import {computeDistanceNm, hasPosition} from '../../helpers/geo';
+import type {Port, PortCall, Ship} from '../api/generated';
+import {computeDistanceNm, hasPosition} from './geo';
 
 /** Crews leave an old ETA in place, so one this far in the past is dropped. */
 const MAX_ETA_OVERDUE_MS = millisecondsInHour;

@@ -1,0 +1,88 @@
+import ArrowDownLeft from 'lucide-react-native/icons/arrow-down-left';
+import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right';
+import {useIntl} from 'react-intl';
+
+import type {PortCall} from '../../api/generated';
+import {Card, ListCard} from '../../components/Card';
+import {IconTile} from '../../components/IconTile';
+import {InlineError} from '../../components/InlineError';
+import {ListRow} from '../../components/ListRow';
+import {useNavigation} from '../../components/navigation/useNavigation';
+import {Section} from '../../components/Section';
+import {SkeletonList} from '../../components/Skeleton';
+import {Text} from '../../components/Text';
+import {useTimeFormatter} from '../../components/useUnits';
+import {formatDate, getLocalDate} from '../../helpers/dateFormat';
+import {messages} from './messages';
+import type {ShipVoyage} from '../../components/ships/useShipVoyage';
+
+const MAX_CALL_COUNT = 6;
+
+const CallRow = ({
+  call: {kind, portId, portName, portTimeZone, time},
+}: {
+  call: PortCall;
+}) => {
+  const {formatMessage} = useIntl();
+  const {openScreen} = useNavigation();
+  const formatTime = useTimeFormatter();
+  const date = formatDate(getLocalDate(time, portTimeZone), 'weekdayDayMonth');
+  return (
+    <ListRow
+      leading={
+        kind === 'arrival' ? (
+          <IconTile icon={ArrowDownLeft} color="success" />
+        ) : (
+          <IconTile icon={ArrowUpRight} />
+        )
+      }
+      title={formatMessage(messages.call, {kind, port: portName})}
+      subtitle={`${date}, ${formatTime(time, portTimeZone)}`}
+      hasChevron
+      onPress={() => openScreen('PortDetail', {portId})}
+    />
+  );
+};
+
+export const RecentCalls = ({
+  voyage: {calls, hasCallsError, refetchCalls},
+}: {
+  voyage: ShipVoyage;
+}) => {
+  const {formatMessage} = useIntl();
+
+  const renderContent = () => {
+    if (!calls) {
+      return hasCallsError ? (
+        <InlineError
+          text={formatMessage(messages.callsError)}
+          onRetry={refetchCalls}
+        />
+      ) : (
+        <SkeletonList rowCount={2} />
+      );
+    }
+    if (calls.length === 0) {
+      return (
+        <Card isPadded>
+          <Text color="textMuted">{formatMessage(messages.callsEmpty)}</Text>
+        </Card>
+      );
+    }
+    return (
+      <ListCard>
+        {calls.slice(0, MAX_CALL_COUNT).map(call => (
+          <CallRow key={`${call.kind} ${call.time}`} call={call} />
+        ))}
+      </ListCard>
+    );
+  };
+
+  return (
+    <Section
+      title={formatMessage(messages.callsTitle)}
+      note={calls?.length ? formatMessage(messages.callsNote) : undefined}>
+      {renderContent()}
+    </Section>
+  );
+};
