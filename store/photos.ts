@@ -54,7 +54,7 @@ export const selectCruisePhotos = createListSelector(
 
 export const selectAllPhotos = createListSelector(
   [(state: State) => state.photos.groups],
-  listTableValues<Photo>,
+  groups => sortBySortIndex(listTableValues(groups)),
 );
 
 /** Ids of the photos whose record the server holds, so that their file can be uploaded. */

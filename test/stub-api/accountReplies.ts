@@ -18,7 +18,7 @@ export const joinedAccount: AccountCredentials = {
 export const acceptChanges = ({
   body,
   headers,
-}: RecordedRequest): SyncResponse => {
+}: Pick<RecordedRequest, 'body' | 'headers'>): SyncResponse => {
   const {cursor, changes} = JSON.parse(body) as SyncRequest;
   const hasJoined = headers.authorization === `Bearer ${joinedAccount.token}`;
   return {
