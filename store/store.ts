@@ -37,7 +37,11 @@ const createRootReducer = (storage: KeyValueStorage, onSaveError: () => void) =>
     ports: persistSlice(portsSlice, storage, {version: 1}),
     quotes: persistUserData(quotesSlice, {storage, onSaveError}, {version: 1}),
     usage: persistSlice(usageSlice, storage, {version: 1}),
-    settings: persistSlice(settingsSlice, storage, {version: 1}),
+    settings: persistUserData(
+      settingsSlice,
+      {storage, onSaveError},
+      {version: 1},
+    ),
     welcomeHome: persistUserData(
       welcomeHomeSlice,
       {storage, onSaveError},
