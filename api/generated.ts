@@ -79,6 +79,28 @@ const injectedRtkApi = api.injectEndpoints({
         body: queryArg.syncRequest,
       }),
     }),
+    getVoyage: build.query<GetVoyageApiResponse, GetVoyageApiArg>({
+      query: queryArg => ({
+        url: `/ships/${encodeURIComponent(String(queryArg.shipId))}/voyage`,
+        params: {
+          departDate: queryArg.departDate,
+          returnDate: queryArg.returnDate,
+          embarkPortId: queryArg.embarkPortId,
+        },
+      }),
+    }),
+    uploadPhoto: build.mutation<UploadPhotoApiResponse, UploadPhotoApiArg>({
+      query: queryArg => ({
+        url: `/photos/${encodeURIComponent(String(queryArg.photoId))}`,
+        method: 'PUT',
+        body: queryArg.bodyUploadPhoto,
+      }),
+    }),
+    downloadPhoto: build.query<DownloadPhotoApiResponse, DownloadPhotoApiArg>({
+      query: queryArg => ({
+        url: `/photos/${encodeURIComponent(String(queryArg.photoId))}`,
+      }),
+    }),
     createAccount: build.mutation<
       CreateAccountApiResponse,
       CreateAccountApiArg
@@ -212,6 +234,26 @@ export type SyncRowsApiResponse =
   /** status 200 Successful Response */ SyncResponse;
 export type SyncRowsApiArg = {
   syncRequest: SyncRequest;
+};
+export type GetVoyageApiResponse = /** status 200 Successful Response */ Voyage;
+export type GetVoyageApiArg = {
+  /** The IMO number. */
+  shipId: string;
+  departDate: string;
+  returnDate: string;
+  embarkPortId?: string | null;
+};
+export type UploadPhotoApiResponse = unknown;
+export type UploadPhotoApiArg = {
+  /** The id of a synced photo record. */
+  photoId: string;
+  bodyUploadPhoto: BodyUploadPhoto;
+};
+export type DownloadPhotoApiResponse =
+  /** status 200 Successful Response */ Blob;
+export type DownloadPhotoApiArg = {
+  /** The id of a synced photo record. */
+  photoId: string;
 };
 export type CreateAccountApiResponse =
   /** status 201 Successful Response */ AccountCredentials;
@@ -523,6 +565,29 @@ export type SyncRequest = {
     };
   }[];
 };
+export type VoyageStop = {
+  portId: string;
+  portName: string;
+  portTimeZone: string;
+  lat: number;
+  lon: number;
+  /** Null at the port of embarkation. */
+  arrivedAt: string | null;
+  /** Null at the final port, or if not observed. */
+  departedAt: string | null;
+};
+export type Voyage = {
+  /** Simplified; latitude, longitude. */
+  route: [number, number][];
+  /** Along the whole track. Null without a track. */
+  distanceNm: number | null;
+  /** Part of the track is missing: the distance is a minimum. */
+  hasGaps: boolean;
+  stops: VoyageStop[];
+};
+export type BodyUploadPhoto = {
+  file: Blob;
+};
 export type AccountCredentials = {
   token: string;
   userId: string;
@@ -588,6 +653,9 @@ export const {
   useListPortWebcamsQuery,
   useGetWeatherQuery,
   useSyncRowsMutation,
+  useGetVoyageQuery,
+  useUploadPhotoMutation,
+  useDownloadPhotoQuery,
   useCreateAccountMutation,
   useRedeemLinkCodeMutation,
   useRedeemRecoveryCodeMutation,

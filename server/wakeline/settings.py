@@ -1,6 +1,7 @@
 """Configuration. Each field is read from the environment variable of the same name."""
 
 from functools import cache
+from pathlib import Path
 from typing import Annotated, Literal
 
 from pydantic import AnyUrl, Field, SecretStr, UrlConstraints, field_validator
@@ -32,6 +33,9 @@ class Settings(EnvironmentSettings):
     weather_forecast_url: str | None = None
     weather_marine_url: str | None = None
     weather_api_key: SecretStr | None = None
+
+    photo_directory: Path | None = None
+    photo_quota_bytes: int = Field(default=2 * 1024**3, ge=0)
 
     smtp_url: Annotated[AnyUrl, UrlConstraints(allowed_schemes=["smtp"])] | None = Field(
         default=None, repr=False

@@ -15,6 +15,7 @@ TASK_MODULES = [
     "wakeline.imports.tasks",
     "wakeline.weather.tasks",
     "wakeline.quotes.tasks",
+    "wakeline.photos.tasks",
 ]
 
 BEAT_SCHEDULE: dict[str, dict[str, Any]] = {
@@ -32,6 +33,11 @@ BEAT_SCHEDULE: dict[str, dict[str, Any]] = {
         "task": "wakeline.weather.tasks.refresh_weather",
         "schedule": WEATHER_REFRESH_INTERVAL,
         "options": {"expires": 300},
+    },
+    "delete-orphaned-photos": {
+        "task": "wakeline.photos.tasks.delete_orphaned_photos",
+        "schedule": crontab(hour=4, minute=0),
+        "options": {"expires": 3600},
     },
     "send-due-quotes": {
         "task": "wakeline.quotes.tasks.send_due_quotes",

@@ -1,4 +1,3 @@
-from collections.abc import Callable
 from datetime import UTC, datetime
 from uuid import UUID
 
@@ -9,15 +8,13 @@ from wakeline.accounts.schemas import AccountCredentials, CodeAttempt, LinkCode,
 from wakeline.api.authentication import AccountId, get_token_authority
 from wakeline.api.rate_limits import RateLimit, get_client_network
 from wakeline.database import open_session
+from wakeline.photos.files import delete_account_files
 
 # Thousands of passengers can share one address, so these windows are short and no one person
 # can reach the limits by hand. The length of the codes is what makes guessing impractical.
 ACCOUNT_CREATION_LIMIT = RateLimit("account-creation", "300/minute")
 CODE_ATTEMPT_LIMIT = RateLimit("code-attempts", "60/minute")
 CODE_CREATION_LIMIT = RateLimit("code-creation", "30/hour")
-
-# Each deletes an account's data outside MySQL, after its rows are deleted.
-ACCOUNT_DELETION_HOOKS: list[Callable[[UUID], None]] = []
 
 router = APIRouter(tags=["accounts"])
 
@@ -79,5 +76,4 @@ def delete_account(request: Request, account_id: AccountId) -> None:
     with open_session() as session, session.begin():
         session.delete(service.lock_account(session, account_id))
     get_token_authority(request).clear_cache()
-    for delete_external_data in ACCOUNT_DELETION_HOOKS:
-        delete_external_data(account_id)
+    delete_account_files(account_id)

@@ -15,11 +15,13 @@ from wakeline.api.errors import add_exception_handlers
 from wakeline.api.health import router as health_router
 from wakeline.api.rate_limits import AccountRateLimit
 from wakeline.logs import configure_logging
+from wakeline.photos.router import router as photos_router
 from wakeline.ports.router import router as ports_router
 from wakeline.quotes.router import router as quotes_router
 from wakeline.settings import ApiSettings
 from wakeline.ships.router import router as ships_router
 from wakeline.sync.router import router as sync_router
+from wakeline.voyages.router import router as voyages_router
 from wakeline.weather.router import router as weather_router
 
 # A router or route that needs more passes its own `max_body_size`.
@@ -31,6 +33,8 @@ ROUTERS = [
     ports_router,
     weather_router,
     sync_router,
+    voyages_router,
+    photos_router,
     accounts_router,
     quotes_router,
     analytics_router,

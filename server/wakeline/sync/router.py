@@ -1,18 +1,14 @@
 import time
-from collections.abc import Callable
-from uuid import UUID
 
 from fastapi import APIRouter
 
 from wakeline.api.authentication import AccountId
 from wakeline.database import open_session
+from wakeline.photos.files import delete_photo_files
 from wakeline.sync.schemas import SyncRequest, SyncResponse
 from wakeline.sync.service import sync_changes
 
 MAX_BODY_BYTES = 1024 * 1024
-
-# Each takes an account id and the ids of photo rows whose deletion was committed.
-PHOTO_DELETION_HOOKS: list[Callable[[UUID, list[UUID]], None]] = []
 
 router = APIRouter(prefix="/sync", tags=["sync"], max_body_size=MAX_BODY_BYTES)
 
@@ -23,7 +19,5 @@ def sync_rows(account_id: AccountId, request: SyncRequest) -> SyncResponse:
     now = time.time_ns() // 1_000_000
     with open_session() as session, session.begin():
         response, deleted_photo_ids = sync_changes(session, account_id, request, now)
-    if deleted_photo_ids:
-        for delete_photo_files in PHOTO_DELETION_HOOKS:
-            delete_photo_files(account_id, deleted_photo_ids)
+    delete_photo_files(account_id, deleted_photo_ids)
     return response
