@@ -17,7 +17,7 @@ def add_checksum(body: str) -> str:
 def encode_message(fields: Fields, time: int | None = None) -> bytes:
     """Return the message's lines. `time` goes in a tag block on the first, in Unix seconds."""
     tag_block = "" if time is None else "\\" + add_checksum(f"c:{time}") + "\\"
-    sentences = encode_dict(fields, sentence_type="VDM")
+    sentences = encode_dict({**fields}, sentence_type="VDM")
     return (tag_block + "\r\n".join(sentences) + "\r\n").encode()
 
 

@@ -38,6 +38,10 @@ def test_fields_after_the_checksum_are_ignored():
     assert read_report(POSITION.rstrip() + b",r003669945,1241544035\n").lat == 10
 
 
+def test_position_with_miscounted_fill_bits_is_read():
+    assert read_report(build_sentence(f"AIVDM,1,1,,A,{get_payload(POSITION)},2")).lat == 10
+
+
 def test_untracked_vessel_is_ignored():
     lines = encode_position(UNTRACKED_MMSI, 10, 20) + encode_voyage(UNTRACKED_MMSI, 9074729)
     assert read_chunks(lines)[0] == []

@@ -11,7 +11,10 @@ logger = logging.getLogger(__name__)
 CONNECT_TIMEOUT_S = 10
 MIN_BACKOFF_S = 0.5
 MAX_BACKOFF_S = 30
-RECEIVE_BYTES = 256 * 1024
+RECEIVE_BYTES = 64 * 1024
+# A chunk has a fixed processing cost, so lines that trickle in are left to accumulate.
+SMALL_CHUNK_BYTES = 8 * 1024
+ACCUMULATION_DELAY_S = 0.05
 
 
 def read_feed_chunks(
@@ -48,3 +51,5 @@ def _read_connection(address: tuple[str, int], silence_timeout_s: float) -> Iter
                 deadline = time.monotonic() + silence_timeout_s
             elif time.monotonic() > deadline:
                 raise TimeoutError(f"no complete line in {silence_timeout_s:g} s")
+            if len(chunk) < SMALL_CHUNK_BYTES:
+                time.sleep(ACCUMULATION_DELAY_S)

@@ -9,8 +9,8 @@ from wakeline.ais.eta import resolve_eta
 VOYAGE_TYPE = 5
 LONG_RANGE_TYPE = 27
 POSITION_TYPES = (1, 2, 3, LONG_RANGE_TYPE)
-# Type 5 has 424 bits, but some transponders omit the last few, which hold nothing decoded here.
-MIN_BIT_COUNT_BY_TYPE = {1: 168, 2: 168, 3: 168, VOYAGE_TYPE: 420, LONG_RANGE_TYPE: 96}
+# Types 1 to 3 have 168 bits and type 5 has 424, but some senders miscount or omit the last few.
+MIN_BIT_COUNT_BY_TYPE = {1: 163, 2: 163, 3: 163, VOYAGE_TYPE: 420, LONG_RANGE_TYPE: 96}
 
 # A payload is base 64 in another alphabet.
 PAYLOAD_ALPHABET = bytes([*range(48, 88), *range(96, 120)])

@@ -27,3 +27,6 @@ class BoundingBox:
         if self.west <= self.east:
             return self.west <= lon <= self.east
         return lon >= self.west or lon <= self.east
+
+
+WHOLE_WORLD = BoundingBox(-180, -90, 180, 90)

@@ -1,6 +1,6 @@
 """An API process's copy of the ships table, serialised ahead of the requests."""
 
-from collections.abc import Iterable, Sequence
+from collections.abc import Callable, Hashable, Iterable, Sequence
 from dataclasses import dataclass
 from datetime import UTC, datetime
 
@@ -13,6 +13,8 @@ from wakeline.ships.rows import build_ship, is_expired
 from wakeline.ships.schemas import Ship
 from wakeline.ships.status import ShipStatus
 from wakeline.text import normalize_text
+
+MAX_PREPARED_BODIES = 128
 
 
 @dataclass(frozen=True, slots=True)
@@ -49,7 +51,7 @@ class Fleet:
         self.refreshed_at = datetime.fromtimestamp(0, UTC)
         self.entries: dict[str, FleetEntry] = {}
         self.normalized_names_by_id: dict[str, str] = {}
-        self._located_json: PreparedJson | None = None
+        self._prepared_bodies: dict[Hashable, PreparedJson] = {}
 
     def apply_update(self, update: FleetUpdate, now: datetime) -> list[str]:
         """Apply `update`, expire old statuses, and return the ids of the ships that changed."""
@@ -74,22 +76,23 @@ class Fleet:
 
         self.entries, self.is_loaded = entries, True
         self.epoch, self.revision, self.refreshed_at = update.epoch, update.revision, now
-        if changed_ids or update.is_complete:
-            self._located_json = None
+        self._prepared_bodies.clear()
         return changed_ids
 
     def find_entries(self, box: BoundingBox) -> list[FleetEntry]:
+        """Return the ships in `box`, sorted so that all API processes compute the same ETag."""
         return [
             entry
-            for entry in self.entries.values()
+            for _, entry in sorted(self.entries.items())
             if entry.ship.lat is not None
             and entry.ship.lon is not None
             and box.contains_point(entry.ship.lat, entry.ship.lon)
         ]
 
-    def get_located_json(self) -> PreparedJson:
-        """Return the JSON array of the ships that have a position."""
-        if self._located_json is None:
-            entries = (entry for _, entry in sorted(self.entries.items()) if entry.ship.updated_at)
-            self._located_json = PreparedJson(join_entries(entries))
-        return self._located_json
+    def prepare_json(self, key: Hashable, build_body: Callable[[], bytes]) -> PreparedJson:
+        """Return the body for `key`, which is built and compressed at most once per update."""
+        if key not in self._prepared_bodies:
+            if len(self._prepared_bodies) >= MAX_PREPARED_BODIES:
+                self._prepared_bodies.clear()
+            self._prepared_bodies[key] = PreparedJson(build_body())
+        return self._prepared_bodies[key]

@@ -10,7 +10,6 @@ from typing import Any
 from fastapi import FastAPI, HTTPException
 from redis import RedisError
 from sqlalchemy import select
-from sqlalchemy.exc import SQLAlchemyError
 from starlette.requests import HTTPConnection
 
 from wakeline.database import open_session
@@ -51,7 +50,8 @@ class FleetRefresher:
         async with self._lock:
             try:
                 update = await asyncio.to_thread(load_fleet_update, fleet.epoch, fleet.revision)
-            except SQLAlchemyError as error:
+            except Exception as error:
+                # Any error that escaped here would end the polling task and freeze the map.
                 if not self._is_failing:
                     logger.warning("Reading the fleet failed: %s", type(error).__name__)
                 self._is_failing = True

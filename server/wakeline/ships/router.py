@@ -12,7 +12,7 @@ from wakeline.api.prepared_json import PreparedJson
 from wakeline.database import open_session
 from wakeline.port_calls.schemas import PortCall
 from wakeline.port_calls.service import load_ship_calls
-from wakeline.ships.bounding_box import BoundingBox
+from wakeline.ships.bounding_box import WHOLE_WORLD, BoundingBox
 from wakeline.ships.changes import Cursor, build_changes
 from wakeline.ships.fleet import FleetEntry, join_entries
 from wakeline.ships.live import watch_ships
@@ -56,13 +56,12 @@ async def list_ships(request: Request) -> Response:
     """The ships that have a position."""
     fleet = get_fleet(request)
     bbox = request.query_params.get("bbox")
-    if bbox is None:
-        return fleet.get_located_json().build_response(request)
     try:
-        box = BoundingBox.parse_text(bbox)
+        box = WHOLE_WORLD if bbox is None else BoundingBox.parse_text(bbox)
     except ValueError:
         raise HTTPException(422, f"bbox must be {BBOX_FORMAT}") from None
-    return PreparedJson(join_entries(fleet.find_entries(box))).build_response(request)
+    body = fleet.prepare_json(box, lambda: join_entries(fleet.find_entries(box)))
+    return body.build_response(request)
 
 
 @router.get("/changes", response_model=ShipChanges)
@@ -75,7 +74,9 @@ async def list_ship_changes(
     if cursor and cursor.epoch == fleet.epoch and cursor.revision > fleet.revision:
         # The cursor comes from an API process that read the newest revision first.
         await request.state.fleet_refresher.refresh_fleet()
-    return build_json_response(to_json(build_changes(fleet, cursor)))
+    # Phones that polled together hold the same cursor and come back together.
+    body = fleet.prepare_json(cursor, lambda: to_json(build_changes(fleet, cursor)))
+    return body.build_response(request)
 
 
 @router.get("/search", response_model=list[Ship])
