@@ -5,6 +5,8 @@ import {
 } from 'date-fns/constants';
 import {countDaysBetween, getStartOfDateMs} from './calendarDates';
 
+const WELCOME_HOME_DAY_COUNT = 7;
+
 export interface CruiseDates {
   departDate: string;
   returnDate: string;
@@ -39,6 +41,11 @@ export const getCountdown = (cruise: CruiseDates, today: string): Countdown => {
     dayCount: countNights(cruise) + 1,
   };
 };
+
+/** True during the week after the return date, when "Welcome home" still applies. */
+export const hasJustEnded = (cruise: CruiseDates, today: string): boolean =>
+  today > cruise.returnDate &&
+  countDaysBetween(cruise.returnDate, today) <= WELCOME_HOME_DAY_COUNT;
 
 /** Returns the time until `departDate` starts in `timeZone`, or zero after that. */
 export const getTimeLeft = (

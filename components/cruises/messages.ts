@@ -13,14 +13,11 @@ export const cruiseMessages = createMessages('cruises', {
   addTitle: 'Add your next cruise',
   checklistProgress: '{doneCount} of {totalCount} checklist items done',
   daysToGo: '{days, plural, one {# day} other {# days}} to go',
-  nextPort: 'Next port: {port}',
-  nextPortWithEta: 'Next port: {port} · {eta}',
+  nextPort: 'Next: {name}',
   nights: '{count, plural, =0 {Day cruise} one {# night} other {# nights}}',
   overline:
     '{phase, select, during {On board} after {Last cruise} other {Next cruise}} · {shipName}',
   returns: 'Back {date}',
   sailsToday: 'Bon voyage',
   timeLeft: '{days, plural, =0 {} other {# d }}{hours} h {minutes} min to go',
-  weather: '{temperature} · wind {wind} kn',
-  weatherWithWaves: '{temperature} · wind {wind} kn · waves {waves}',
 });

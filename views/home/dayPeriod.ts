@@ -1,0 +1,12 @@
+import {formatInTimeZone} from 'date-fns-tz/formatInTimeZone';
+
+export const getDayPeriod = (
+  nowMs: number,
+  timeZone: string,
+): 'morning' | 'afternoon' | 'evening' => {
+  const hour = Number(formatInTimeZone(nowMs, timeZone, 'H'));
+  if (hour < 4 || hour >= 18) {
+    return 'evening';
+  }
+  return hour < 12 ? 'morning' : 'afternoon';
+};

@@ -1,0 +1,27 @@
+import {createMessages} from '../../i18n/createMessages';
+
+export const messages = createMessages('home', {
+  addCruiseBody: 'Start a new countdown',
+  afternoon: 'Good afternoon',
+  evening: 'Good evening',
+  favouriteShips: 'Favourite ships',
+  favourites: 'Favourites',
+  findShipBody: 'Star a ship to see its speed and course here',
+  findShipTitle: 'Follow a ship',
+  fleetError: 'Ship positions can’t be loaded right now.',
+  knots: 'kn',
+  locationDeniedBody: 'Pick a point on the map instead',
+  locationDeniedTitle: 'Location is off',
+  locationFailedTitle: 'Couldn’t find where you are',
+  locationRequestBody: 'Uses your location, which stays on this phone',
+  locationRequestTitle: 'See ships near you',
+  map: 'Map',
+  morning: 'Good morning',
+  nearby: 'Nearby vessels',
+  noNearbyBody: 'Explore the map to see who’s sailing',
+  noNearbyTitle: 'No ships within {radius} nm',
+  planBody: 'Get a free quote from our travel partner',
+  planTitle: 'Plan Your Next Cruise',
+  search: 'Search ships',
+  seeAll: 'See all',
+});
