@@ -29,7 +29,7 @@ export const locateDevice = async (
   }
 };
 
-/** Finds the ships near the device whenever the screen appears. Never prompts. */
+/** Finds the ships near the device whenever the screen appears. Only `requestLocation` prompts. */
 export const useNearbyShips = () => {
   const {location} = useServices();
   const ships = useAppSelector(selectShips);
@@ -42,10 +42,15 @@ export const useNearbyShips = () => {
     }
   }, [isVisible, location]);
 
+  const requestLocation = async () => {
+    setResult({status: 'locating'});
+    setResult(await locateDevice(location, {canPrompt: true}));
+  };
+
   const {status, origin} = result;
   const nearbyShips = useMemo(
     () => (origin ? findNearbyShips(ships, origin) : []),
     [origin, ships],
   );
-  return {status, nearbyShips};
+  return {status, nearbyShips, requestLocation};
 };
