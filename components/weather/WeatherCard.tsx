@@ -1,26 +1,18 @@
 import {useIntl} from 'react-intl';
 import {StyleSheet, View} from 'react-native';
 import {hasErrorKind} from '../../api/errors';
-import {useGetWeatherQuery} from '../../api/generated';
 import type {Coordinate} from '../../helpers/geo';
 import {getAge} from '../../helpers/staleness';
 import {Card} from '../Card';
 import {InlineError} from '../InlineError';
 import {commonMessages} from '../messages';
-import {useIsScreenVisible} from '../navigation/useScreen';
 import {Section} from '../Section';
 import {SkeletonBlock} from '../Skeleton';
 import {Text} from '../Text';
 import {useNow} from '../useNow';
 import {messages} from './messages';
+import {useWeather} from './useWeather';
 import {WeatherFigures} from './WeatherFigures';
-
-const POLL_INTERVAL_MS = 10 * 60_000;
-const CELLS_PER_DEGREE = 4;
-
-/** Snaps to the server's grid, so that a moving ship causes a request per cell and not per fix. */
-const roundToGrid = (degrees: number): number =>
-  Math.round(degrees * CELLS_PER_DEGREE) / CELLS_PER_DEGREE;
 
 interface Props extends Coordinate {
   /** Defaults to "Weather at the ship". */
@@ -31,16 +23,7 @@ interface Props extends Coordinate {
 export const WeatherCard = ({lat, lon, title}: Props) => {
   const {formatMessage} = useIntl();
   const now = useNow();
-  const isVisible = useIsScreenVisible();
-  const {
-    data: weather,
-    error,
-    isFetching,
-    refetch,
-  } = useGetWeatherQuery(
-    {lat: roundToGrid(lat), lon: roundToGrid(lon)},
-    {pollingInterval: isVisible ? POLL_INTERVAL_MS : 0, refetchOnFocus: true},
-  );
+  const {data: weather, error, isFetching, refetch} = useWeather({lat, lon});
 
   const renderContent = () => {
     if (weather) {

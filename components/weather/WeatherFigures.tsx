@@ -5,23 +5,21 @@ import {useIntl} from 'react-intl';
 import type {Weather} from '../../api/generated';
 import {getCompassPoint} from '../../helpers/geo';
 import {getSeaState} from '../../helpers/seaState';
-import {convertLength, convertTemperature} from '../../helpers/units';
 import {Figure, FigureRow} from '../Figure';
 import {useUnits} from '../useUnits';
 import {messages, seaStateMessages, unitMessages} from './messages';
+import {formatTemperature, formatWaveHeight} from './weatherText';
 
 export const WeatherFigures = ({weather}: {weather: Weather}) => {
-  const {formatMessage, formatNumber} = useIntl();
+  const intl = useIntl();
+  const {formatMessage, formatNumber} = intl;
   const units = useUnits();
   const {tempC, windKn, windDirDeg, waveM} = weather;
-  // `|| 0` replaces the -0 that -0.3 rounds to.
-  const temperature =
-    Math.round(convertTemperature(tempC, units.temperature)) || 0;
   return (
     <FigureRow>
       <Figure
         icon={Thermometer}
-        value={formatNumber(temperature)}
+        value={formatTemperature(intl, tempC, units)}
         unit={formatMessage(unitMessages[units.temperature])}
         label={formatMessage(messages.air)}
       />
@@ -38,10 +36,7 @@ export const WeatherFigures = ({weather}: {weather: Weather}) => {
       ) : (
         <Figure
           icon={Waves}
-          value={formatNumber(convertLength(waveM, units.length), {
-            minimumFractionDigits: 1,
-            maximumFractionDigits: 1,
-          })}
+          value={formatWaveHeight(intl, waveM, units)}
           unit={formatMessage(unitMessages[units.length])}
           label={formatMessage(seaStateMessages[getSeaState(waveM)])}
         />

@@ -6,9 +6,11 @@ export const messages = createMessages('weather', {
   attribution: 'Weather data by Open-Meteo.com (CC BY 4.0)',
   lastReading: 'Last reading. Newer weather isn’t available right now.',
   offline: 'Weather needs a connection.',
+  summary: '{temperature}{temperatureUnit} · wind {windKn} kn',
   title: 'Weather at the ship',
   unavailable: 'Weather isn’t available right now.',
   waves: 'Waves',
+  wavesSummary: 'waves {height} {unit}',
   wind: 'Wind from {direction}',
 });
 
