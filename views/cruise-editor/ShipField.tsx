@@ -5,6 +5,7 @@ import {useIntl} from 'react-intl';
 import {TextField} from '../../components/forms/TextField';
 import {IconButton} from '../../components/IconButton';
 import {useNavigation} from '../../components/navigation/useNavigation';
+import type {RouteParams} from '../../services/routes';
 import type {CruiseFormValues} from './formValues';
 import {messages} from './messages';
 
@@ -14,15 +15,8 @@ export const ShipField = () => {
   const {openScreen} = useNavigation();
   const {setValues} = useFormikContext<CruiseFormValues>();
 
-  const openPicker = () =>
-    openScreen('ShipPicker', {
-      onSelect: ship =>
-        setValues(values => ({
-          ...values,
-          ...ship,
-          line: ship.line ?? values.line,
-        })),
-    });
+  const selectShip: RouteParams['ShipPicker']['onSelect'] = ship =>
+    setValues(values => ({...values, ...ship, line: ship.line ?? values.line}));
 
   return (
     <TextField
@@ -42,7 +36,7 @@ export const ShipField = () => {
           icon={Search}
           size={20}
           label={formatMessage(messages.findShip)}
-          onPress={openPicker}
+          onPress={() => openScreen('ShipPicker', {onSelect: selectShip})}
         />
       }
     />
