@@ -1,5 +1,6 @@
+import {createCruiseFields} from '../test/fakes/cruises';
 import {launchDevice, type Device} from '../test/sync/device';
-import {addChecklist, addCruise, CRUISE_FIELDS} from '../test/sync/rows';
+import {addChecklist, addCruise} from '../test/sync/rows';
 import {selectAllChecklistItems} from './checklistItems';
 import {selectChecklists, selectStandaloneChecklists} from './checklists';
 import {
@@ -34,7 +35,7 @@ test('an update stamps only the fields that differ', () => {
   const {meta} = device.dispatch(
     updateCruise({
       id,
-      changes: {...CRUISE_FIELDS, destinations: [], cabin: '8021'},
+      changes: {...createCruiseFields(), destinations: [], cabin: '8021'},
     }),
   );
 
@@ -47,9 +48,9 @@ test('an update stamps only the fields that differ', () => {
 });
 
 test.each([
-  [{returnDate: '2026-07-17'}, false],
-  [{departDate: '2026-07-09'}, false],
-  [{...CRUISE_FIELDS, memories: 'Whales'}, true],
+  [{returnDate: '2027-07-17'}, false],
+  [{departDate: '2027-07-02'}, false],
+  [{...createCruiseFields(), memories: 'Whales'}, true],
 ])('after the changes %j, welcomeSent is %s', (changes, expectedValue) => {
   const id = addCruise(device);
   device.dispatch(markWelcomeSent(id));

@@ -35,7 +35,7 @@ export const listPossibleEdits = (
   ];
   if (cruise) {
     const {id} = cruise;
-    const returnDate = `2026-07-${10 + (seed % 20)}`;
+    const returnDate = `2027-07-${10 + (seed % 20)}`;
     edits.push(
       () => dispatch(updateCruise({id, changes: {memories: text}})),
       () =>

@@ -1,0 +1,17 @@
+import {createMessages} from '../../i18n/createMessages';
+
+export const messages = createMessages('favourites', {
+  title: 'Favourites',
+  ships: 'Ships',
+  ports: 'Ports',
+  remove: 'Remove',
+  removed: '{name} removed',
+  hint: 'Drag to reorder. Swipe left to remove.',
+  emptyTitle: 'No favourite {kind, select, ship {ships} other {ports}} yet',
+  emptyBody:
+    'Tap the star on {kind, select, ship {a ship to follow it here and on Home} other {a port to keep it close at hand}}.',
+  findShip: 'Find a ship',
+  browsePorts: 'Browse ports',
+  unlistedName: '{kind, select, ship {Unlisted ship} other {Unlisted port}}',
+  unlistedDetail: 'Wakeline has no details for it right now',
+});
