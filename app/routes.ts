@@ -24,6 +24,7 @@ import {RecoveryCode} from '../views/recovery-code/RecoveryCode';
 import {Search} from '../views/search/Search';
 import {ShipPicker} from '../views/search/ShipPicker';
 import {ShipDetail} from '../views/ship-detail/ShipDetail';
+import {WebcamScreen} from '../views/webcam/WebcamScreen';
 import {WidgetSettings} from '../views/widget-settings/WidgetSettings';
 
 interface Route<Params> extends ScreenOptions {
@@ -49,6 +50,13 @@ export const routes: {[Name in RouteName]: Route<RouteParams[Name]>} = {
   ShipDetail: {...PUSHED, getComponent: () => ShipDetail},
 
   PortDetail: {...PUSHED, getComponent: () => PortDetail},
+  Webcam: {
+    ...MODAL,
+    hasTopBar: false,
+    hasDarkHeader: true,
+    allowsLandscape: true,
+    getComponent: () => WebcamScreen,
+  },
   PortPicker: {...MODAL, getComponent: () => PortPicker},
 
   Favourites: {...PUSHED, getComponent: () => Favourites},

@@ -10,6 +10,7 @@ import {dialogs} from './dialogs';
 import {deviceLocation} from './location';
 import {googleMap} from './map';
 import {NativeGradient} from './NativeGradient';
+import {mediaViews} from './media';
 import {createNativeNavigator} from './navigation/navigator';
 import {notifeePushSender} from './pushSender';
 import {tokenStore} from './tokenStore';
@@ -34,6 +35,7 @@ export const createNativeServices = (): Services => ({
   haptics,
   location: deviceLocation,
   map: googleMap,
+  media: mediaViews,
   navigator: createNativeNavigator(),
   networkMonitor,
   pushSender: notifeePushSender,

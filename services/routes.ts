@@ -1,3 +1,5 @@
+import type {Webcam} from '../api/generated';
+
 type NoParams = Record<string, never>;
 
 /** The props that each screen is opened with. */
@@ -22,6 +24,7 @@ export interface RouteParams {
   ShipDetail: {shipId: string};
 
   PortDetail: {portId: string};
+  Webcam: {webcam: Webcam};
   PortPicker: {title: string; onSelect: (portId: string) => void};
 
   Favourites: NoParams;

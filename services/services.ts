@@ -7,6 +7,7 @@ import type {Dialogs} from './dialogs';
 import type {GradientView} from './gradient';
 import type {LocationProvider} from './location';
 import type {MapRenderer} from './map';
+import type {MediaViews} from './media';
 import type {Navigator} from './navigator';
 import type {PushSender} from './pushSender';
 import type {KeyValueStorage, TokenStore} from './storage';
@@ -26,6 +27,7 @@ export interface Services {
   haptics: Haptics;
   location: LocationProvider;
   map: MapRenderer;
+  media: MediaViews;
   navigator: Navigator;
   networkMonitor: NetworkMonitor;
   pushSender: PushSender;

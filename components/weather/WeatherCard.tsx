@@ -2,11 +2,11 @@ import {useIntl} from 'react-intl';
 import {StyleSheet, View} from 'react-native';
 import {hasErrorKind} from '../../api/errors';
 import type {Coordinate} from '../../helpers/geo';
-import {getAge} from '../../helpers/staleness';
 import {Card} from '../Card';
 import {InlineError} from '../InlineError';
 import {commonMessages} from '../messages';
 import {Section} from '../Section';
+import {formatAge} from '../ships/shipText';
 import {SkeletonBlock} from '../Skeleton';
 import {Text} from '../Text';
 import {useNow} from '../useNow';
@@ -21,7 +21,8 @@ interface Props extends Coordinate {
 
 /** A titled section with the current weather at a point. */
 export const WeatherCard = ({lat, lon, title}: Props) => {
-  const {formatMessage} = useIntl();
+  const intl = useIntl();
+  const {formatMessage} = intl;
   const now = useNow();
   const {data: weather, error, isFetching, refetch} = useWeather({lat, lon});
 
@@ -64,9 +65,7 @@ export const WeatherCard = ({lat, lon, title}: Props) => {
   return (
     <Section
       title={title ?? formatMessage(messages.title)}
-      note={
-        weather && formatMessage(messages.age, getAge(weather.observedAt, now))
-      }>
+      note={weather && formatAge(intl, weather.observedAt, now)}>
       {renderContent()}
     </Section>
   );

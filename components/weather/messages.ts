@@ -1,7 +1,6 @@
 import {createMessages} from '../../i18n/createMessages';
 
 export const messages = createMessages('weather', {
-  age: '{count, plural, =0 {Just now} other {# {unit, select, minute {min} hour {h} other {d}} ago}}',
   air: 'Air',
   attribution: 'Weather data by Open-Meteo.com (CC BY 4.0)',
   lastReading: 'Last reading. Newer weather isn’t available right now.',

@@ -7,6 +7,7 @@ import {CssGradient} from './CssGradient';
 import {dialogs} from './dialogs';
 import {browserLocation} from './location';
 import {canvasMap} from './map';
+import {mediaViews} from './media';
 import {networkMonitor} from './networkMonitor';
 import {recorders} from './recorders';
 import {PreviewDatePicker} from './PreviewDatePicker';
@@ -32,6 +33,7 @@ export const createPreviewServices = (navigator: Navigator): Services => ({
   haptics: {playImpact: () => {}},
   location: browserLocation,
   map: canvasMap,
+  media: mediaViews,
   navigator,
   networkMonitor,
   pushSender: recorders.pushSender,

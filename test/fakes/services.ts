@@ -8,6 +8,7 @@ import {createFakeDialogs} from './dialogs';
 import {createFakeLocation} from './location';
 import {createFakeMap} from './map';
 import {FakeDatePicker} from './FakeDatePicker';
+import {fakeMediaViews} from './media';
 import {createFakeNetworkMonitor} from './networkMonitor';
 import {createMemoryStorage, createMemoryTokenStore} from './storage';
 import {createMemoryWidgetStore} from './widgetStore';
@@ -37,6 +38,7 @@ export const createFakeServices = (
     haptics: {playImpact: () => {}},
     location: createFakeLocation(),
     map: createFakeMap(),
+    media: fakeMediaViews,
     navigator,
     networkMonitor: createFakeNetworkMonitor(),
     pushSender: createRecordingPushSender(),

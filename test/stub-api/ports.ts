@@ -1,4 +1,12 @@
-import type {Port, PortCalls, Weather, Webcam} from '../../api/generated';
+import type {
+  DockedShip,
+  Port,
+  PortCalls,
+  PortEvent,
+  Weather,
+  Webcam,
+} from '../../api/generated';
+import {getMinutesAgo} from './ships';
 
 export const createPort = (overrides: Partial<Port>): Port => ({
   id: 'MXCZM',
@@ -28,6 +36,30 @@ export const stubPorts = {
 };
 
 export const emptyPortCalls: PortCalls = {docked: [], expected: [], recent: []};
+
+export const createPortEvent = (overrides: Partial<PortEvent>): PortEvent => ({
+  portId: stubPorts.cozumel.id,
+  shipId: '9829930',
+  shipName: 'Icon of the Seas',
+  kind: 'arrival',
+  time: getMinutesAgo(-14 * 60),
+  actual: false,
+  source: 'aisEta',
+  origin: 'Miami',
+  ...overrides,
+});
+
+export const createDockedShip = (
+  overrides: Partial<DockedShip>,
+): DockedShip => ({
+  shipId: '9837456',
+  shipName: 'Carnival Celebration',
+  passengerCapacity: 5374,
+  updatedAt: getMinutesAgo(1),
+  since: getMinutesAgo(120),
+  departure: null,
+  ...overrides,
+});
 
 export const createWebcam = (overrides: Partial<Webcam>): Webcam => ({
   id: 'pier',

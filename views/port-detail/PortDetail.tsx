@@ -1,7 +1,13 @@
-import {Screen, ScreenTitle} from '../../components/Screen';
+import {Screen} from '../../components/Screen';
+import type {RouteParams} from '../../services/routes';
+import {useAppSelector} from '../../store/hooks';
+import {selectPortById} from '../../store/ports';
+import {MissingPort} from './MissingPort';
+import {PortOverview} from './PortOverview';
 
-export const PortDetail = () => (
-  <Screen>
-    <ScreenTitle title="PortDetail" />
-  </Screen>
-);
+export const PortDetail = ({portId}: RouteParams['PortDetail']) => {
+  const port = useAppSelector(state => selectPortById(state, portId));
+  return (
+    <Screen>{port ? <PortOverview port={port} /> : <MissingPort />}</Screen>
+  );
+};

@@ -1,0 +1,9 @@
+import {Card} from '../../components/Card';
+import {Text} from '../../components/Text';
+
+/** One sentence in place of a section's list. */
+export const EmptyCard = ({text}: {text: string}) => (
+  <Card isPadded>
+    <Text color="textMuted">{text}</Text>
+  </Card>
+);

@@ -1,0 +1,47 @@
+import {createMessages} from '../../i18n/createMessages';
+
+export const messages = createMessages('portDetail', {
+  arrivals: 'Arrivals',
+  back: 'Go back',
+  callKinds: 'Calls to show',
+  callsUnavailable:
+    '{kind, select, arrival {Arrivals} other {Departures}} couldn’t be loaded.',
+  coordinates:
+    '{lat}° {isSouth, select, true {S} other {N}}, {lon}° {isWest, select, true {W} other {E}}',
+  departures: 'Departures',
+  dockedNow: 'Docked now',
+  estimatedTime: '~{time}',
+  expected: 'Next 48 hours',
+  from: 'From {origin} · {source}',
+  guests: 'About {count, number} guests',
+  inPort: 'In port',
+  leavesOn: 'leaves {day}',
+  leavesToday: '{source, select, usualStay {est. departure} other {leaves}}',
+  localTime: 'Local time {time}',
+  map: 'Map of {port}',
+  nameWithCountry: '{name}, {country}',
+  noCalls:
+    'No {kind, select, arrival {arrivals} other {departures}} are expected.',
+  noShipsDocked: 'No cruise ships are in port right now.',
+  noWebcams: 'There are no webcams for this port yet.',
+  notFoundBody: 'It is no longer in the port directory.',
+  notFoundTitle: 'Port not found',
+  portTime: 'Port time',
+  recent: 'Recent calls',
+  recentCall: '{kind, select, arrival {Arrived} other {Departed}}',
+  showAll: 'Show all {count}',
+  since: 'Since {time}',
+  sinceDay: 'Since {day} {time}',
+  source:
+    '{source, select, schedule {Scheduled} aisEta {Ship’s ETA} other {Based on the usual stay}}',
+  terminals: 'Terminals',
+  title: 'Port',
+  today: 'today',
+  tomorrow: 'tomorrow',
+  weather: 'Weather in port',
+  webcamBadge: '{kind, select, image {Stills} other {Live}}',
+  webcamLabel: '{title} webcam',
+  webcams: 'Webcams',
+  webcamsUnavailable: 'Webcams couldn’t be loaded.',
+  yesterday: 'yesterday',
+});
