@@ -26,6 +26,10 @@ import {ShipPicker} from '../views/search/ShipPicker';
 import {ShipDetail} from '../views/ship-detail/ShipDetail';
 import {WebcamScreen} from '../views/webcam/WebcamScreen';
 import {WidgetSettings} from '../views/widget-settings/WidgetSettings';
+import {PhotoViewer} from '../views/photo-viewer/PhotoViewer';
+import {ShareCruise} from '../views/share-cruise/ShareCruise';
+import {Statistics} from '../views/statistics/Statistics';
+import {Units} from '../views/units/Units';
 
 interface Route<Params> extends ScreenOptions {
   /** A getter, so that Metro's inline requires load the screen on first use. */
@@ -68,6 +72,15 @@ export const routes: {[Name in RouteName]: Route<RouteParams[Name]>} = {
   Checklist: {...PUSHED, getComponent: () => Checklist},
 
   CruiseDetail: {...PUSHED, getComponent: () => CruiseDetail},
+  PhotoViewer: {
+    ...MODAL,
+    hasTopBar: false,
+    hasDarkHeader: true,
+    getComponent: () => PhotoViewer,
+  },
+  ShareCruise: {...MODAL, getComponent: () => ShareCruise},
+  Statistics: {...PUSHED, getComponent: () => Statistics},
+  Units: {...PUSHED, getComponent: () => Units},
 
   WidgetSettings: {...PUSHED, getComponent: () => WidgetSettings},
 

@@ -7,7 +7,7 @@ interface HeaderProps {
   title: string;
   /** Muted text at the end of the header. */
   note?: string;
-  action?: {label: string; onPress: () => void};
+  action?: {label: string; onPress: () => void; isLoading?: boolean};
 }
 
 export const SectionHeader = ({title, note, action}: HeaderProps) => (

@@ -27,6 +27,21 @@ export type DateStyle = keyof typeof DATE_PATTERNS;
 export const formatDate = (date: string, style: DateStyle): string =>
   format(parseISO(date), DATE_PATTERNS[style]);
 
+/** Returns "9–16 Jan 2027", "28 Jan – 4 Feb 2027" or "28 Dec 2026 – 4 Jan 2027". */
+export const formatDateRange = (startDate: string, endDate: string): string => {
+  const end = formatDate(endDate, 'dayMonthYear');
+  const hasSamePrefix = (length: number) =>
+    endDate.startsWith(startDate.slice(0, length));
+  if (startDate === endDate) {
+    return end;
+  }
+  if (hasSamePrefix('YYYY-MM'.length)) {
+    return `${parseISO(startDate).getDate()}–${end}`;
+  }
+  const style = hasSamePrefix('YYYY'.length) ? 'dayMonth' : 'dayMonthYear';
+  return `${formatDate(startDate, style)} – ${end}`;
+};
+
 /** Returns the `YYYY-MM-DD` date of `instant` in `timeZone`. */
 export const getLocalDate = (instant: Instant, timeZone: string): string =>
   formatInTimeZone(new Date(instant), timeZone, 'yyyy-MM-dd');

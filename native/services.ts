@@ -15,6 +15,8 @@ import {createNativeNavigator} from './navigation/navigator';
 import {notifeePushSender} from './pushSender';
 import {tokenStore} from './tokenStore';
 import {sharedWidgetStore} from './widgetStore';
+import {photoFiles, photoLibrary} from './photos';
+import {sharing} from './sharing';
 
 const getApiUrl = (): string => {
   if (!Config.API_URL) {
@@ -38,6 +40,9 @@ export const createNativeServices = (): Services => ({
   media: mediaViews,
   navigator: createNativeNavigator(),
   networkMonitor,
+  photoFiles,
+  photoLibrary,
+  sharing,
   pushSender: notifeePushSender,
   storage: createAsyncStorage('wakeline'),
   tokenStore,

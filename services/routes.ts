@@ -38,6 +38,10 @@ export interface RouteParams {
   Checklist: {listId: string};
 
   CruiseDetail: {cruiseId: string};
+  PhotoViewer: {cruiseId: string; index: number};
+  ShareCruise: {cruiseId: string};
+  Statistics: NoParams;
+  Units: NoParams;
 
   WidgetSettings: NoParams;
 

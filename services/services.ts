@@ -12,6 +12,8 @@ import type {Navigator} from './navigator';
 import type {PushSender} from './pushSender';
 import type {KeyValueStorage, TokenStore} from './storage';
 import type {WidgetStore} from './widgetStore';
+import type {PhotoFiles, PhotoLibrary} from './photos';
+import type {Sharing} from './sharing';
 
 /** Everything that only a phone provides. An entry point passes these to `startApp`. */
 export interface Services {
@@ -30,6 +32,9 @@ export interface Services {
   media: MediaViews;
   navigator: Navigator;
   networkMonitor: NetworkMonitor;
+  photoFiles: PhotoFiles;
+  photoLibrary: PhotoLibrary;
+  sharing: Sharing;
   pushSender: PushSender;
   storage: KeyValueStorage;
   tokenStore: TokenStore;

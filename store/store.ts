@@ -24,6 +24,7 @@ import {createTableReducers} from './sync/tableReducers';
 import {usageSlice} from './usage';
 import {welcomeHomeSlice} from './welcomeHome';
 import {widgetConfigSlice} from './widgetConfig';
+import {photoFilesSlice, photoUploadsSlice} from './photoFiles';
 
 const createRootReducer = (storage: KeyValueStorage, onSaveError: () => void) =>
   combineReducers({
@@ -34,6 +35,8 @@ const createRootReducer = (storage: KeyValueStorage, onSaveError: () => void) =>
     fleet: persistSlice(fleetSlice, storage, {version: 1}),
     entitlement: persistSlice(entitlementSlice, storage, {version: 1}),
     lifecycle: lifecycleSlice.reducer,
+    photoFiles: photoFilesSlice.reducer,
+    photoUploads: persistSlice(photoUploadsSlice, storage, {version: 1}),
     ports: persistSlice(portsSlice, storage, {version: 1}),
     quotes: persistUserData(quotesSlice, {storage, onSaveError}, {version: 1}),
     usage: persistSlice(usageSlice, storage, {version: 1}),

@@ -12,6 +12,8 @@ import {startSync} from './sync';
 import {startUsageEvents} from './usageEvents';
 import {startWelcomeHome} from './welcomeHome';
 import {startWidgetUpdates} from './widgetUpdates';
+import {startFileCleanup} from './fileCleanup';
+import {startPhotoTransfers} from './photoTransfers';
 
 /** Started in this order, once the stored state has loaded. */
 export const backgroundTasks: BackgroundTask[] = [
@@ -24,6 +26,8 @@ export const backgroundTasks: BackgroundTask[] = [
   startNativeTheme,
   startRootNavigation,
   startPortsRefresh,
+  startPhotoTransfers,
+  startFileCleanup,
   startQuoteQueue,
   startUsageEvents,
   startEntitlementChecks,

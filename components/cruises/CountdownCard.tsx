@@ -25,6 +25,7 @@ interface Props extends PropsWithChildren {
   overline?: string;
   /** Shown at the end of the line with the port and the date. */
   trailing?: ReactNode;
+  isSquare?: boolean;
   onPress?: () => void;
 }
 
@@ -33,6 +34,7 @@ export const CountdownCard = ({
   cruise,
   overline = cruise.shipName,
   trailing,
+  isSquare,
   onPress,
   children,
 }: Props) => {
@@ -70,6 +72,7 @@ export const CountdownCard = ({
 
   return (
     <HeroCard
+      isSquare={isSquare}
       onPress={onPress}
       footer={
         <>

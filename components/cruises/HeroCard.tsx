@@ -9,11 +9,13 @@ const PADDING = 18;
 interface Props extends PropsWithChildren {
   /** Drawn on the sea, which extends downwards to fit it. */
   footer: ReactNode;
+  /** Without rounded corners, for a shared image. */
+  isSquare?: boolean;
   onPress?: () => void;
 }
 
 /** The ocean scene as a card. `children` are drawn on the sky, which extends upwards to fit them. */
-export const HeroCard = ({footer, onPress, children}: Props) => {
+export const HeroCard = ({footer, isSquare, onPress, children}: Props) => {
   const content = (
     <>
       <View>
@@ -29,7 +31,7 @@ export const HeroCard = ({footer, onPress, children}: Props) => {
       {content}
     </Touchable>
   ) : (
-    <View accessible style={styles.card}>
+    <View accessible style={[styles.card, isSquare && styles.square]}>
       {content}
     </View>
   );
@@ -41,6 +43,7 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
     backgroundColor: SEA_COLOR,
   },
+  square: {borderRadius: 0},
   sky: {minHeight: 124, paddingTop: 16, paddingHorizontal: PADDING},
   shipClearance: {width: '100%', aspectRatio: 4},
   footer: {

@@ -12,6 +12,8 @@ import {networkMonitor} from './networkMonitor';
 import {recorders} from './recorders';
 import {PreviewDatePicker} from './PreviewDatePicker';
 import {storage, tokenStore} from './storage';
+import {photoFiles, photoLibrary} from './photos';
+import {sharing} from './sharing';
 
 export const createPreviewServices = (navigator: Navigator): Services => ({
   // vite.config.mts proxies this path to the server.
@@ -36,6 +38,9 @@ export const createPreviewServices = (navigator: Navigator): Services => ({
   media: mediaViews,
   navigator,
   networkMonitor,
+  photoFiles,
+  photoLibrary,
+  sharing,
   pushSender: recorders.pushSender,
   storage,
   tokenStore,

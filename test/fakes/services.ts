@@ -12,6 +12,8 @@ import {fakeMediaViews} from './media';
 import {createFakeNetworkMonitor} from './networkMonitor';
 import {createMemoryStorage, createMemoryTokenStore} from './storage';
 import {createMemoryWidgetStore} from './widgetStore';
+import {createFakePhotoLibrary, createMemoryPhotoFiles} from './photos';
+import {createRecordingSharing} from './sharing';
 
 /** `navigator` may be left out when no screen is mounted. */
 export const createFakeServices = (
@@ -42,6 +44,9 @@ export const createFakeServices = (
     navigator,
     networkMonitor: createFakeNetworkMonitor(),
     pushSender: createRecordingPushSender(),
+    photoFiles: createMemoryPhotoFiles(),
+    photoLibrary: createFakePhotoLibrary(),
+    sharing: createRecordingSharing(),
     storage: createMemoryStorage(),
     tokenStore: createMemoryTokenStore(),
     widgetStore: createMemoryWidgetStore(),

@@ -4,12 +4,14 @@ import {portReplies} from './ports';
 import {quoteReplies} from './quotes';
 import type {Replies} from './server';
 import {shipReplies} from './ships';
+import {voyageReplies} from './voyages';
 
 export const defaultReplies: Replies = {
   ...accountReplies,
   ...portReplies,
   ...quoteReplies,
   ...shipReplies,
+  ...voyageReplies,
   'POST /usage-events': {},
   'POST /accounts': {
     token: 'stub-token',

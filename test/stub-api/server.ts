@@ -17,6 +17,7 @@ export class RawReply {
   constructor(
     readonly status: number,
     readonly body = '{"detail":"Stub error."}',
+    readonly contentType = 'application/json',
   ) {}
 }
 
@@ -53,11 +54,13 @@ export const startStubApi = async (overrides: Replies = {}) => {
     requests.push(request);
     const reply = findReply(replies, request.route);
     const result = typeof reply === 'function' ? await reply(request) : reply;
-    const {status, body} =
+    const {status, body, contentType} =
       result instanceof RawReply
         ? result
-        : {status: 200, body: JSON.stringify(result)};
-    response.writeHead(status, {Connection: 'close'}).end(body);
+        : new RawReply(200, JSON.stringify(result));
+    response
+      .writeHead(status, {Connection: 'close', 'Content-Type': contentType})
+      .end(body);
   });
   await once(server.listen(0, '127.0.0.1'), 'listening');
 

@@ -3,6 +3,7 @@ import Info from 'lucide-react-native/icons/info';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import ListChecks from 'lucide-react-native/icons/list-checks';
+import Ruler from 'lucide-react-native/icons/ruler';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import Star from 'lucide-react-native/icons/star';
 import {useIntl} from 'react-intl';
@@ -14,6 +15,7 @@ import {Screen, ScreenTitle, ScrollContent} from '../../components/Screen';
 import {ScreenLinkRow} from '../../components/ScreenLinkRow';
 import {AppearanceField} from './AppearanceField';
 import {messages} from './messages';
+import {ExportRow} from '../../components/sharing/ExportRow';
 
 export const More = () => {
   const {formatMessage} = useIntl();
@@ -47,6 +49,11 @@ export const More = () => {
         </ListCard>
         <ListCard>
           <ScreenLinkRow
+            title={formatMessage(messages.units)}
+            icon={Ruler}
+            route={['Units']}
+          />
+          <ScreenLinkRow
             title={formatMessage(messages.about)}
             icon={Info}
             route={['About']}
@@ -65,6 +72,7 @@ export const More = () => {
               icon={KeyRound}
               route={['RecoveryCode']}
             />
+            <ExportRow />
           </ListCard>
         </Field>
         <ListCard>

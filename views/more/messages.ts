@@ -9,6 +9,7 @@ export const messages = createMessages('more', {
   quoteRequest: 'Plan Your Next Cruise',
   favourites: 'Favourites',
   checklists: 'Checklists',
+  units: 'Units',
   widget: 'Widget',
   yourData: 'Your data',
   linkDevice: 'Link another device',

@@ -6,6 +6,7 @@ import {selectCruises} from '../../store/cruises';
 import {selectHasLapsed} from '../../store/entitlement';
 import {useAppSelector} from '../../store/hooks';
 import {messages} from './messages';
+import {ExportRow} from '../../components/sharing/ExportRow';
 
 /** Keeps export and deletion reachable without a subscription, for anyone who may have data. */
 export const DataSection = () => {
@@ -20,6 +21,7 @@ export const DataSection = () => {
   return (
     <Section title={formatMessage(messages.yourData)}>
       <ListCard>
+        <ExportRow />
         <DeleteAllDataRow />
       </ListCard>
     </Section>

@@ -15,6 +15,7 @@ import {
   useFleetRefresh,
 } from '../../components/ships/useFleetRefresh';
 import {useLiveShip} from '../../components/ships/useLiveShip';
+import {useShareShipButton} from '../../components/sharing/useShareShipButton';
 import {SkeletonBlock, SkeletonList} from '../../components/Skeleton';
 import type {RouteParams} from '../../services/routes';
 import {AddToCruisesButton} from './AddToCruisesButton';
@@ -22,12 +23,13 @@ import {messages} from './messages';
 import {ShipSections} from './ShipSections';
 
 const LoadedShip = ({ship, fleet}: {ship: Ship; fleet: FleetRefresh}) => {
+  const share = useShareShipButton(ship);
   const star = useFavouriteButton({
     kind: 'ship',
     refId: ship.id,
     name: ship.name,
   });
-  useTopBar({title: ship.name, rightButtons: [star]});
+  useTopBar({title: ship.name, rightButtons: [share, star]});
   return (
     <Screen footer={<AddToCruisesButton shipId={ship.id} />}>
       <ScrollContent>

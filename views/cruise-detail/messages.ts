@@ -1,0 +1,33 @@
+import {createMessages} from '../../i18n/createMessages';
+
+export const messages = createMessages('cruiseDetail', {
+  addPhoto: 'Add photo',
+  addPorts: 'Add {count, plural, one {# visited port} other {# visited ports}}',
+  addToCalendar: 'Add to calendar',
+  atLeastMiles: 'Nautical miles or more',
+  cabin: 'Cabin {cabin}',
+  checklists: 'Checklists',
+  due: 'Due {time}',
+  arrived: 'Arrived {time}',
+  left: 'Left {time}',
+  itinerary: 'Itinerary',
+  localTimes: 'Port times',
+  map: 'Map of the cruise',
+  memories: 'Memories',
+  miles: 'Nautical miles',
+  nextPort: 'Next port',
+  nights: '{count, plural, one {Night} other {Nights}}',
+  noPorts: 'Add your ports',
+  noPortsHint: 'See them on a map, with times once you sail',
+  noRoute: 'No route was recorded for this cruise.',
+  photo: 'Photo {number} of {count}',
+  photoFailed:
+    'That photo couldn’t be added. Check your free space and try again.',
+  ports: '{count, plural, one {Port} other {Ports}}',
+  portsAdded: 'Added to your destinations',
+  routeFailed: 'Couldn’t load the route that the ship sailed.',
+  share: 'Share',
+  shipNow: 'Where your ship is now',
+  unrecorded: 'Planned',
+  writeMemories: 'What do you want to remember?',
+});
