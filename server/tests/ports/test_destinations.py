@@ -50,6 +50,7 @@ def test_resolves_a_code_in_any_layout(text):
         "USKTN-CAVAN",
         "US XX1 CA VAN",
         ">CAVAN",
+        "TO CAVAN",
         "SITKA-VANCOUVER",
         "SITKA TO VANCOUVER",
         "SIT>KTN>YVR",
@@ -94,6 +95,11 @@ def test_resolves_aliases_and_abbreviated_words(text, expected):
 )
 def test_ignores_words_around_the_name(text):
     assert resolve_port_id(text, FLORIDA) == "USMIA"
+
+
+@pytest.mark.parametrize("text", ["TO TBU", "NUKUALOFA, TO"])
+def test_reads_to_as_the_country_code_of_tonga(text):
+    assert resolve_port_id(text, (-25.0, -178.0)) == "TOTBU"
 
 
 def test_resolves_two_names_of_one_port():

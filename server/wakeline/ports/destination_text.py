@@ -9,7 +9,8 @@ from wakeline.text import normalize_text
 
 LOCATION_CODE_LENGTH = 3
 
-_LEG_SEPARATOR = re.compile(r">|\bto\b")
+# In "TO TBU" and "NUKUALOFA, TO", the word is Tonga's country code.
+_LEG_SEPARATOR = re.compile(r">|^to (?=.{4})| to ")
 _WAYPOINT = re.compile(r"\bvia\b.*")
 _SHUTTLE = re.compile(r"<[-= ]*>")
 _CODE_PAIR = re.compile(r"([a-z]{2}) ?[a-z0-9]{2,3} (([a-z]{2}) ?[a-z0-9]{3})")
@@ -29,7 +30,7 @@ def extract_last_leg(text: str) -> str:
 
     `@` is the AIS padding character. `A<>B` has no direction, so its result is empty.
     """
-    route = text.partition("@")[0].lower().replace("_", " ")
+    route = text.partition("@")[0].lower().replace("_", " ").strip()
     if _SHUTTLE.search(route):
         return ""
     return _WAYPOINT.sub("", _LEG_SEPARATOR.split(route)[-1])
