@@ -12,6 +12,7 @@ const UNTRANSPILED_PACKAGES = [
   'kdbush',
   'lucide-react-native',
   'mobx',
+  'nanoid',
   'react-intl',
   'react-redux',
   'supercluster',
