@@ -5,7 +5,7 @@ import {Button} from '../../components/Button';
 import {ListCard} from '../../components/Card';
 import {CallRow} from './CallRow';
 import {messages} from './messages';
-import {usePortTime} from './usePortTime';
+import {useCallTime} from './useCallTime';
 
 const COLLAPSED_ROW_COUNT = 5;
 
@@ -17,7 +17,7 @@ interface Props {
 /** Actual or expected calls. A long list starts collapsed. */
 export const CallList = ({calls, timeZone}: Props) => {
   const {formatMessage} = useIntl();
-  const describeTime = usePortTime(timeZone);
+  const describeTime = useCallTime(timeZone);
   const [isExpanded, setIsExpanded] = useState(false);
   const shownCalls = isExpanded ? calls : calls.slice(0, COLLAPSED_ROW_COUNT);
 

@@ -11,7 +11,7 @@ import {estimateGuestCount} from './cachedPortCalls';
 import {CallRow} from './CallRow';
 import {EmptyCard} from './EmptyCard';
 import {messages} from './messages';
-import {usePortTime} from './usePortTime';
+import {useCallTime} from './useCallTime';
 
 interface RowProps {
   ship: DockedShip;
@@ -21,7 +21,7 @@ interface RowProps {
 const DockedShipRow = ({ship, timeZone}: RowProps) => {
   const intl = useIntl();
   const {formatMessage} = intl;
-  const describeTime = usePortTime(timeZone);
+  const describeTime = useCallTime(timeZone);
   const now = useNow();
 
   const getSubtitle = () => {

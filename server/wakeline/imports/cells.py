@@ -1,6 +1,8 @@
 """Parsers of single cells. Each raises `RowError` with the column's name and the value."""
 
 import re
+import unicodedata
+from decimal import Decimal
 
 from wakeline.imports.csv_reader import Row
 from wakeline.imports.errors import RowError
@@ -17,12 +19,16 @@ _COORDINATE = re.compile(
     rf"(?:°\s*(?:(?P<minutes>{_NUMBER})'\s*(?:(?P<seconds>{_NUMBER})\")?)?)?"
     r"\s*(?P<hemisphere>[NSEW]?)"
 )
+_EXPONENT_FORM = re.compile(r"[-+]?[0-9](\.[0-9]{1,17})?E[-+]?[01]?[0-9]", re.IGNORECASE)
+_CONTROL_CHARACTER = re.compile(r"[\x00-\x1f\x7f-\x9f]")
 _IMO_WEIGHTS = (7, 6, 5, 4, 3, 2)
 
 
 def get_optional_cell(row: Row, name: str) -> str | None:
     """Return the cell, or None when it is absent, blank or a placeholder such as `N/A`."""
     text = row.get(name, "")
+    if _CONTROL_CHARACTER.search(text):
+        raise RowError(f"{name} {text!r} has a control character; check --encoding")
     return None if _PLACEHOLDER.fullmatch(text) else text
 
 
@@ -39,7 +45,7 @@ def parse_optional_integer(row: Row, name: str, minimum: int, maximum: int) -> i
     text = get_optional_cell(row, name)
     if text is None:
         return None
-    match = _INTEGER.fullmatch(text)
+    match = _INTEGER.fullmatch(_normalize_number(text))
     value = int(re.sub(r"\D", "", match["digits"])) if match else None
     if value is None or not minimum <= value <= maximum:
         raise RowError(f"{name} {text!r} is not an integer from {minimum} to {maximum}")
@@ -49,7 +55,7 @@ def parse_optional_integer(row: Row, name: str, minimum: int, maximum: int) -> i
 def parse_coordinate(row: Row, name: str, limit_deg: int) -> float:
     """Parse decimal degrees, with a point or a comma, or degrees, minutes and seconds."""
     text = row.get(name, "")
-    match = _COORDINATE.fullmatch(text.replace(",", ".").replace("\u2212", "-"))
+    match = _COORDINATE.fullmatch(_normalize_number(text.replace(",", ".")))
     if match:
         minutes, seconds = float(match["minutes"] or 0), float(match["seconds"] or 0)
         degrees = float(match["degrees"]) + minutes / 60 + seconds / 3600
@@ -70,3 +76,14 @@ def parse_optional_imo(row: Row, name: str) -> str | None:
     if checksum % 10 != number % 10:
         raise RowError(f"{name} {imo} has a wrong IMO check digit")
     return imo
+
+
+def _normalize_number(text: str) -> str:
+    """Return `text` with ASCII digits and signs, and without an exponent."""
+    text = unicodedata.normalize("NFKC", text).replace("\u2212", "-")
+    if not _EXPONENT_FORM.fullmatch(text):
+        return text
+    # A spreadsheet that shows 235000001 as 2.35E+08 has lost digits, so that stays invalid.
+    number = Decimal(text)
+    last_digit_exponent = number.adjusted() + 1 - len(number.as_tuple().digits)
+    return text if last_digit_exponent > 0 else f"{number:f}"

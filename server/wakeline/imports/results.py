@@ -17,10 +17,11 @@ class ImportResult:
 
     def describe(self) -> list[str]:
         """Return the report: each skipped row, the notes, and the totals."""
+        noun = "row" if self.row_count == 1 else "rows"
         return [
             *(f"Skipped {row}" for row in self.skipped_rows),
             *self.notes,
-            f"Imported {self.row_count} rows, skipped {len(self.skipped_rows)}.",
+            f"Imported {self.row_count} {noun}, skipped {len(self.skipped_rows)}.",
         ]
 
 

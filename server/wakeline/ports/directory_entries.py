@@ -9,9 +9,11 @@ from tzfpy import get_tz
 
 from wakeline.catalog.countries import COUNTRY_NAMES
 from wakeline.catalog.ports import PortRecord, load_port_catalog
+from wakeline.catalog.regions import Region
 from wakeline.geo import compute_distance_km
 
 NAUTICAL_ZONE_PREFIX = "Etc/"
+FOREIGN_DISTANCE_FACTOR = 3
 
 
 @dataclass(frozen=True, slots=True)
@@ -27,13 +29,7 @@ class DirectoryEntry:
 
 
 def build_port_records(entries: Sequence[DirectoryEntry]) -> list[PortRecord]:
-    """Return the entries as ports, each in the region of the nearest catalog port."""
-    catalog = load_port_catalog()
-    # The nearest point on a sphere is the one whose unit vector has the largest dot product.
-    catalog_vectors = _compute_unit_vectors(catalog)
-    nearest_indexes = [
-        int((catalog_vectors @ vector).argmax()) for vector in _compute_unit_vectors(entries)
-    ]
+    """Return the entries as ports, each with a region and a time zone."""
     return [
         PortRecord(
             id=entry.id,
@@ -41,17 +37,30 @@ def build_port_records(entries: Sequence[DirectoryEntry]) -> list[PortRecord]:
             aliases=entry.aliases,
             country_code=entry.country_code,
             country=COUNTRY_NAMES[entry.country_code],
-            region=catalog[nearest_index].region,
+            region=region,
             lat=entry.lat,
             lon=entry.lon,
             time_zone=time_zone,
             terminals=(),
             cruise_tier=0,
         )
-        for entry, nearest_index, time_zone in zip(
-            entries, nearest_indexes, _find_time_zones(entries), strict=True
+        for entry, region, time_zone in zip(
+            entries, _find_regions(entries), _find_time_zones(entries), strict=True
         )
     ]
+
+
+def _find_regions(entries: Sequence[DirectoryEntry]) -> list[Region]:
+    """Return the region of each entry's nearest catalog port, favouring its own country's."""
+    catalog = load_port_catalog()
+    vectors = _compute_unit_vectors(catalog)
+    country_codes = np.array([port.country_code for port in catalog])
+    regions = []
+    for entry, vector in zip(entries, _compute_unit_vectors(entries), strict=True):
+        chord_lengths = np.linalg.norm(vectors - vector, axis=1)
+        chord_lengths[country_codes != entry.country_code] *= FOREIGN_DISTANCE_FACTOR
+        regions.append(catalog[int(chord_lengths.argmin())].region)
+    return regions
 
 
 def _compute_unit_vectors(points: Sequence[PortRecord | DirectoryEntry]) -> NDArray[np.float64]:

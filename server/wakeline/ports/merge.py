@@ -37,9 +37,12 @@ def merge_ports(catalog: Sequence[PortRecord], imported: Sequence[PortRecord]) -
 
     def matches_nearest_port(port: PortRecord) -> bool:
         match = locator.find_nearest_port(port.lat, port.lon, SIMILAR_NAME_KM)
-        return match is not None and (
-            match.distance_km <= SAME_POSITION_KM or _have_similar_names(port, match.port)
-        )
+        if match is None:
+            return False
+        # Windsor faces Detroit across a river.
+        is_same_country = match.port.country_code == port.country_code
+        is_same_position = is_same_country and match.distance_km <= SAME_POSITION_KM
+        return is_same_position or _have_similar_names(port, match.port)
 
     return [
         *catalog,

@@ -9,6 +9,7 @@ from statistics import median_low
 from wakeline.port_calls.models import StayRow
 from wakeline.schedules.models import ScheduledCall
 from wakeline.schedules.schemas import CallKind, CallSource, DockedShip, PortCalls, PortEvent
+from wakeline.ships.rows import is_expired
 from wakeline.ships.schemas import Ship
 
 EXPECTED_PERIOD = timedelta(hours=48)
@@ -138,7 +139,8 @@ class PortTraffic:
 
     def _is_inbound(self, ship: Ship) -> bool:
         is_bound_here = ship.destination_port_id == self.port_id
-        return is_bound_here and ship.port_id != self.port_id
+        is_current = not is_expired(ship.updated_at, self.now)
+        return is_bound_here and is_current and ship.port_id != self.port_id
 
     def _has_arrived(self, ship: Ship, expected_time: datetime) -> bool:
         if ship.port_id == self.port_id:

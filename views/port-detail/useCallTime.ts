@@ -12,7 +12,7 @@ const DAY_MESSAGES = new Map([
 ]);
 
 /** Returns a function that describes an instant by the port's own clock and calendar. */
-export const usePortTime = (timeZone: string) => {
+export const useCallTime = (timeZone: string) => {
   const {formatMessage} = useIntl();
   const formatTime = useTimeFormatter();
   const today = getLocalDate(useNow(), timeZone);
