@@ -3,5 +3,4 @@ import {createMessages} from '../../i18n/createMessages';
 export const messages = createMessages('favouriteStar', {
   add: 'Add {name} to favourites',
   remove: 'Remove {name} from favourites',
-  speedToDestination: '{speed} kn · to {destination}',
 });

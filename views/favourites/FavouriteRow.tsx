@@ -1,6 +1,5 @@
 import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
 import {useIntl} from 'react-intl';
-import {FavouriteShipRow} from '../../components/favourites/FavouriteShipRow';
 import {IconTile} from '../../components/IconTile';
 import {ListRow} from '../../components/ListRow';
 import {useNavigation} from '../../components/navigation/useNavigation';
@@ -15,6 +14,7 @@ import {
 import {selectShipById} from '../../store/fleet';
 import {useAppDispatch, useAppSelector} from '../../store/hooks';
 import {selectPortById} from '../../store/ports';
+import {FavouriteShipRow} from './FavouriteShipRow';
 import {messages} from './messages';
 
 export const FavouriteRow = ({favourite}: {favourite: Favourite}) => {

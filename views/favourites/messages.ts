@@ -4,6 +4,7 @@ export const messages = createMessages('favourites', {
   title: 'Favourites',
   ships: 'Ships',
   ports: 'Ports',
+  speedToDestination: '{speed} kn · to {destination}',
   remove: 'Remove',
   removed: '{name} removed',
   hint: 'Drag to reorder. Swipe left to remove.',

@@ -1,10 +1,10 @@
 import {useIntl} from 'react-intl';
 import type {Ship} from '../../api/generated';
 import {isStale} from '../../helpers/staleness';
-import {useNavigation} from '../navigation/useNavigation';
-import {ShipRow} from '../ships/ShipRow';
-import {formatSpeed} from '../ships/shipText';
-import {useNow} from '../useNow';
+import {useNavigation} from '../../components/navigation/useNavigation';
+import {ShipRow} from '../../components/ships/ShipRow';
+import {formatSpeed} from '../../components/ships/shipText';
+import {useNow} from '../../components/useNow';
 import {messages} from './messages';
 
 /** Opens the ship. Adds the speed to the status of one that is underway to a destination. */
