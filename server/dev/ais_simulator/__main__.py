@@ -30,7 +30,7 @@ class FeedHandler(StreamRequestHandler):
 
     def handle(self) -> None:
         connected_at = int(time.time())
-        with suppress(ConnectionError), self.connection.makefile("w", newline="") as stream:
+        with suppress(ConnectionError), self.connection.makefile("wb") as stream:
             stream.writelines(generate_history(self.server.fleet, connected_at))
             for second in count(connected_at + 1):
                 stream.flush()
@@ -48,7 +48,7 @@ def run_simulator(
     """Simulate the AIS reports of every ship in the catalog."""
     try:
         if history_file:
-            with history_file.open("w", encoding="ascii", newline="") as file:
+            with history_file.open("wb") as file:
                 file.writelines(generate_history(build_fleet(), int(time.time())))
             return
         with FeedServer(port) as server, suppress(KeyboardInterrupt):

@@ -3,28 +3,27 @@
 from datetime import UTC, datetime
 
 from anyascii import anyascii
-from pyais import TagBlock, encode_dict
 from pyais.constants import NavigationStatus, ShipType
 
 from dev.ais_simulator.fleet import SimulatedShip
 from dev.ais_simulator.passage import Motion
 from dev.ais_simulator.timetable import Leg
+from dev.nmea import encode_position, encode_voyage
 
 MAX_TEXT_LENGTH = 20
 CODE_STYLES = ("{id}", "{country} {location}", "{origin_id} > {id}")
 NAME_STYLES = ("{name}", "{name}, {country}")
 
 
-def encode_position(ship: SimulatedShip, motion: Motion, time: int) -> str:
+def encode_motion(ship: SimulatedShip, motion: Motion, time: int) -> bytes:
     status = NavigationStatus.UnderWayUsingEngine if motion.speed_kn else NavigationStatus.Moored
     heading_deg = round(motion.heading_deg) % 360
-    return _encode_message(
+    return encode_position(
+        ship.mmsi,
+        motion.lat,
+        motion.lon,
         time,
-        type=1,
-        mmsi=ship.mmsi,
         status=status,
-        lat=motion.lat,
-        lon=motion.lon,
         speed=round(motion.speed_kn, 1),
         course=heading_deg,
         heading=heading_deg,
@@ -32,13 +31,12 @@ def encode_position(ship: SimulatedShip, motion: Motion, time: int) -> str:
     )
 
 
-def encode_voyage(ship: SimulatedShip, leg: Leg, time: int) -> str:
+def encode_leg(ship: SimulatedShip, leg: Leg, time: int) -> bytes:
     eta = datetime.fromtimestamp(leg.passage.arrives_at, UTC)
-    return _encode_message(
+    return encode_voyage(
+        ship.mmsi,
+        ship.imo,
         time,
-        type=5,
-        mmsi=ship.mmsi,
-        imo=ship.imo,
         shipname=_format_text(ship.record.name),
         ship_type=ShipType.Passenger,
         destination=format_destination(ship, leg),
@@ -66,11 +64,3 @@ def format_destination(ship: SimulatedShip, leg: Leg) -> str:
 
 def _format_text(text: str) -> str:
     return anyascii(text).upper()[:MAX_TEXT_LENGTH]
-
-
-def _encode_message(time: int, **fields: str | float) -> str:
-    """Return the message's lines. As in a real feed, only the first fragment has the time."""
-    sentences = encode_dict({**fields}, sentence_type="VDM")
-    # pyais annotates each keyword argument as a dict.
-    tag_block = TagBlock.create_str(receiver_timestamp=time)  # type: ignore[arg-type]
-    return f"\\{tag_block}\\" + "".join(f"{sentence}\r\n" for sentence in sentences)

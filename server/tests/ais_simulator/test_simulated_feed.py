@@ -15,7 +15,7 @@ NOW = int(datetime(2026, 6, 10, 14, 20, tzinfo=UTC).timestamp())
 
 def inspect_messages(messages):
     inspection = LogInspection(load_ship_catalog(), load_port_catalog())
-    inspection.process_log(["".join(messages).encode()])
+    inspection.process_log([b"".join(messages)])
     return inspection
 
 
