@@ -2,11 +2,7 @@ import {useEffect, useState} from 'react';
 import {useIntl} from 'react-intl';
 import {useTopBar} from '../../components/navigation/useTopBar';
 import {useAppDispatch} from '../../store/hooks';
-import {
-  createQuote,
-  refreshQuotes,
-  type QuoteFields,
-} from '../../store/quotes';
+import {createQuote, refreshQuotes, type QuoteFields} from '../../store/quotes';
 import {messages} from './messages';
 import {QuoteConfirmation} from './QuoteConfirmation';
 import {QuoteForm} from './QuoteForm';

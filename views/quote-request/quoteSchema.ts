@@ -1,9 +1,6 @@
 import {object, string} from 'yup';
 import type {Region} from '../../api/generated';
-import {
-  countCodePoints,
-  replaceLoneSurrogates,
-} from '../../helpers/codePoints';
+import {countCodePoints, replaceLoneSurrogates} from '../../helpers/codePoints';
 import {intl} from '../../i18n/intl';
 import type {QuoteFields} from '../../store/quotes';
 import {messages} from './messages';
