@@ -29,6 +29,7 @@ jest.mock('react-native', () => {
     fetchModules: async () => null,
     addBreadcrumb: () => {},
     addListener: () => {},
+    disableNativeFramesTracking: () => {},
     removeListeners: () => {},
     setContext: () => {},
     setExtra: () => {},

@@ -1,7 +1,11 @@
 import {isAnyOf} from '@reduxjs/toolkit';
 import {hasErrorKind} from '../../api/errors';
 import {api} from '../../api/generated';
-import {appForegrounded, connectionRestored} from '../../store/lifecycle';
+import {
+  appForegrounded,
+  connectionRestored,
+  selectIsConnected,
+} from '../../store/lifecycle';
 import {addAppListener} from '../../store/listeners';
 import {
   appOpened,
@@ -15,8 +19,9 @@ export const startUsageEvents: BackgroundTask = ({store}) => {
   let isSending = false;
 
   const sendEvents = async () => {
-    const names = selectPendingUsageEvents(store.getState());
-    if (isSending || names.length === 0) {
+    const state = store.getState();
+    const names = selectPendingUsageEvents(state);
+    if (isSending || names.length === 0 || !selectIsConnected(state)) {
       return;
     }
     isSending = true;

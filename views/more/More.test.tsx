@@ -22,10 +22,9 @@ test.each([
   ['About', 'About'],
 ])('the row "%s" opens %s', async (name, route) => {
   const {services} = await launchApp();
-  const openScreen = jest.spyOn(services.navigator, 'openScreen');
   await pressTab('More');
 
   await userEvent.press(getVisibleScreen().getByRole('button', {name}));
 
-  expect(openScreen).toHaveBeenCalledWith(route);
+  expect(services.navigator.getVisibleScreenId()).toContain(route);
 });
