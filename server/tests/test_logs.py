@@ -9,19 +9,11 @@ from sqlalchemy import text
 from websockets.sync.client import connect
 
 from dev.processes import LOOPBACK_HOST, find_free_port, run_http_server, run_module, wait_until
+from dev.quotes import build_quote_submission
 from dev.sync_changes import build_creation, build_cruise
 
 MARKER = "privatemarker"
-QUOTE = {
-    "id": str(uuid4()),
-    "name": MARKER,
-    "email": f"{MARKER}@example.com",
-    "region": "alaska",
-    "month": "2030-06",
-    "travellers": 2,
-    "budget": "mid",
-    "notes": MARKER,
-}
+QUOTE = build_quote_submission(name=MARKER, email=f"{MARKER}@example.com", notes=MARKER)
 
 
 class EchoingRejectionHandler:

@@ -1,4 +1,5 @@
 import {userEvent} from '@testing-library/react-native';
+import {createNativeNavigator} from '../../native/navigation/navigator';
 import {selectThemePreference} from '../../store/settings';
 import {getVisibleScreen, launchApp, pressTab} from '../../test/jest/launchApp';
 
@@ -21,10 +22,12 @@ test.each([
   ['Recovery code', 'RecoveryCode'],
   ['About', 'About'],
 ])('the row "%s" opens %s', async (name, route) => {
-  const {services} = await launchApp();
+  const navigator = createNativeNavigator();
+  const openScreen = jest.spyOn(navigator, 'openScreen');
+  await launchApp({services: {navigator}});
   await pressTab('More');
 
   await userEvent.press(getVisibleScreen().getByRole('button', {name}));
 
-  expect(services.navigator.getVisibleScreenId()).toContain(route);
+  expect(openScreen).toHaveBeenCalledWith(route);
 });

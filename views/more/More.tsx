@@ -11,8 +11,10 @@ import {DeleteAllDataRow} from '../../components/account/DeleteAllDataRow';
 import {SyncStatusRow} from '../../components/account/SyncStatusRow';
 import {ListCard} from '../../components/Card';
 import {Field} from '../../components/forms/Field';
+import {NotificationsRow} from '../../components/notifications/NotificationsRow';
 import {Screen, ScreenTitle, ScrollContent} from '../../components/Screen';
 import {ScreenLinkRow} from '../../components/ScreenLinkRow';
+import {ManageSubscriptionRow} from '../../components/subscription/ManageSubscriptionRow';
 import {AppearanceField} from './AppearanceField';
 import {messages} from './messages';
 import {ExportRow} from '../../components/sharing/ExportRow';
@@ -48,6 +50,8 @@ export const More = () => {
           />
         </ListCard>
         <ListCard>
+          <NotificationsRow />
+          <ManageSubscriptionRow />
           <ScreenLinkRow
             title={formatMessage(messages.units)}
             icon={Ruler}

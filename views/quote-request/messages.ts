@@ -28,7 +28,6 @@ export const messages = createMessages('quoteRequest', {
   luxury: 'Luxury',
   notes: 'Notes',
   notesPlaceholder: 'Cabin type, occasion, anything else',
-  tooLong: 'Use {max, number} characters or fewer.',
   sharingNotice: 'We send only what’s on this form to the agency.',
   checkFields: 'Check the fields marked in red.',
   submit: 'Request a free quote',

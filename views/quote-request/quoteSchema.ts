@@ -1,6 +1,7 @@
 import {object, string} from 'yup';
 import type {Region} from '../../api/generated';
-import {countCodePoints, replaceLoneSurrogates} from '../../helpers/codePoints';
+import {createTextSchema} from '../../components/forms/textSchema';
+import {replaceLoneSurrogates} from '../../helpers/codePoints';
 import {intl} from '../../i18n/intl';
 import type {QuoteFields} from '../../store/quotes';
 import {messages} from './messages';
@@ -31,30 +32,23 @@ export const EMPTY_QUOTE_FORM: QuoteFormValues = {
   notes: '',
 };
 
-const createTextSchema = ({maxLength}: {maxLength: number}) =>
-  string()
-    .trim()
-    .transform(replaceLoneSurrogates)
-    .test(
-      'maxLength',
-      intl.formatMessage(messages.tooLong, {max: maxLength}),
-      (text = '') => countCodePoints(text) <= maxLength,
-    );
+const createTrimmedSchema = ({maxLength}: {maxLength: number}) =>
+  createTextSchema(maxLength).trim().transform(replaceLoneSurrogates);
 
 const emailError = intl.formatMessage(messages.emailInvalid);
 
 export const quoteSchema = object({
-  name: createTextSchema(QUOTE_RULES.name).required(
+  name: createTrimmedSchema(QUOTE_RULES.name).required(
     intl.formatMessage(messages.nameRequired),
   ),
-  email: createTextSchema(QUOTE_RULES.email)
+  email: createTrimmedSchema(QUOTE_RULES.email)
     .required(emailError)
     .matches(new RegExp(QUOTE_RULES.email.pattern), emailError),
   region: string<Region>().required(
     intl.formatMessage(messages.regionRequired),
   ),
   month: string().required(intl.formatMessage(messages.monthRequired)),
-  notes: createTextSchema(QUOTE_RULES.notes).default(''),
+  notes: createTrimmedSchema(QUOTE_RULES.notes).default(''),
 });
 
 /** Returns valid form values with their text trimmed. */

@@ -2,12 +2,12 @@ import asyncio
 import email
 import email.policy
 from contextlib import ExitStack
-from uuid import uuid4
 
 import pytest
 from aiosmtpd.controller import Controller
 
 from dev.processes import LOOPBACK_HOST, find_free_port
+from dev.quotes import build_quote_submission
 
 
 class Mailbox:
@@ -61,17 +61,7 @@ def mailbox(start_smtp_server):
 @pytest.fixture
 def submit_quote(client):
     def post_quote(headers=None, **fields):
-        submission = {
-            "id": str(uuid4()),
-            "name": "Test Traveller",
-            "email": "traveller@example.com",
-            "region": "alaska",
-            "month": "2030-06",
-            "travellers": 2,
-            "budget": "mid",
-            "notes": "",
-        }
-        return client.post("/quotes", json=submission | fields, headers=headers)
+        return client.post("/quotes", json=build_quote_submission(**fields), headers=headers)
 
     return post_quote
 
