@@ -11,6 +11,7 @@ import {IconButton} from '../../components/IconButton';
 import {useNavigation} from '../../components/navigation/useNavigation';
 import {Screen, ScreenTitle} from '../../components/Screen';
 import {SectionHeader} from '../../components/Section';
+import {StatisticsCard} from '../../components/statistics/StatisticsCard';
 import {useSyncRefresh} from '../../components/useSyncRefresh';
 import {SCREEN_MARGIN} from '../../theme/theme';
 import {CruiseRow} from './CruiseRow';
@@ -29,6 +30,8 @@ const EntryContent = ({entry}: {entry: LogbookEntry}) => {
       return <AddCruiseCard />;
     case 'pastHeader':
       return <SectionHeader title={formatMessage(messages.past)} />;
+    case 'statistics':
+      return <StatisticsCard />;
     case 'noPastCruises':
       return <NoPastCruises />;
     case 'row':

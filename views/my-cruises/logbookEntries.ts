@@ -1,7 +1,14 @@
 import type {Cruise} from '../../store/cruises';
 
 export type LogbookEntry = {key: string} & (
-  | {type: 'upcomingHeader' | 'addCruise' | 'pastHeader' | 'noPastCruises'}
+  | {
+      type:
+        | 'upcomingHeader'
+        | 'addCruise'
+        | 'pastHeader'
+        | 'statistics'
+        | 'noPastCruises';
+    }
   | {type: 'nextCruise'; cruise: Cruise}
   | {type: 'row'; cruise: Cruise; isFirst: boolean; isLast: boolean}
 );
@@ -30,6 +37,6 @@ export const createLogbookEntries = ({
   ...createRows(laterCruises),
   {type: 'pastHeader', key: 'pastHeader'},
   ...(past.length > 0
-    ? createRows(past)
+    ? [{type: 'statistics', key: 'statistics'} as const, ...createRows(past)]
     : [{type: 'noPastCruises', key: 'noPastCruises'} as const]),
 ];
