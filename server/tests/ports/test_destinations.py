@@ -185,6 +185,10 @@ def test_rejects_text_over_the_length_limit():
     assert resolve_port_id("A " * 5000 + "> MIAMI", FLORIDA) is None
 
 
+def test_rejects_text_over_the_word_limit():
+    assert resolve_port_id("MIAMI" + " A" * 10, FLORIDA) is None
+
+
 def test_resolves_every_catalog_port_by_its_name_as_ais_carries_it():
     unresolved = [
         port.name

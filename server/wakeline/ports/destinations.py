@@ -23,6 +23,8 @@ from wakeline.text import normalize_text
 
 # AIS allows 20 characters; the margin is for feeds that decode and reformat the field.
 MAX_TEXT_LENGTH = 40
+# The number of readings grows quickly with the number of words.
+MAX_WORD_COUNT = 10
 CACHE_SIZE = 4096
 
 NEARBY_RANGE_KM = 1_500
@@ -66,6 +68,8 @@ class DestinationResolver:
 
     def _resolve_text(self, text: str, position: Position | None) -> PortRecord | None:
         leg = extract_last_leg(text)
+        if len(normalize_text(leg).split()) > MAX_WORD_COUNT:
+            return None
         return self._resolve_name(leg, position) or self._resolve_compound(leg, position)
 
     def _resolve_compound(self, leg: str, position: Position | None) -> PortRecord | None:
