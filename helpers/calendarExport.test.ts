@@ -1,4 +1,4 @@
-import {createCruiseValues} from '../test/stub-api/voyages';
+import {createCruiseValues} from '../test/fakes/cruises';
 import {createCalendarFile} from './calendarExport';
 
 const listLines = (fields: Parameters<typeof createCruiseValues>[0]) =>

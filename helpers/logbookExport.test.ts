@@ -1,6 +1,6 @@
 import Papa from 'papaparse';
 import {stubPorts} from '../test/stub-api/ports';
-import {createCruiseValues} from '../test/stub-api/voyages';
+import {createCruiseValues} from '../test/fakes/cruises';
 import {createCsvFiles, createJsonFile, type Logbook} from './logbookExport';
 
 const {miami} = stubPorts;

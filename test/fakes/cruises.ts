@@ -1,4 +1,4 @@
-import type {CruiseFields} from '../../store/cruises';
+import type {Cruise, CruiseFields} from '../../store/cruises';
 
 export const createCruiseFields = (
   overrides: Partial<CruiseFields> = {},
@@ -13,4 +13,12 @@ export const createCruiseFields = (
   cabin: null,
   memories: '',
   ...overrides,
+});
+
+export const createCruiseValues = (
+  overrides: Partial<CruiseFields> = {},
+): Cruise => ({
+  id: 'cruise',
+  welcomeSent: false,
+  ...createCruiseFields(overrides),
 });

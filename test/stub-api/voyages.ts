@@ -1,5 +1,4 @@
-import type {Cruise, Port, Voyage, VoyageStop} from '../../api/generated';
-import {CRUISE_FIELDS} from '../sync/rows';
+import type {Port, Voyage, VoyageStop} from '../../api/generated';
 import {stubPorts} from './ports';
 
 export const createStop = (
@@ -45,10 +44,3 @@ export const voyageReplies = {
     stops: [],
   } satisfies Voyage,
 };
-
-export const createCruiseValues = (fields: Partial<Cruise> = {}): Cruise => ({
-  id: 'cruise',
-  welcomeSent: false,
-  ...CRUISE_FIELDS,
-  ...fields,
-});
