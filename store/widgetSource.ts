@@ -1,15 +1,15 @@
 import {createSelector} from '@reduxjs/toolkit';
 import {selectCruises} from './cruises';
-import {selectPortsById} from './ports';
+import {selectEmbarkTimeZones} from './embarkTimeZones';
 import {selectWidgetStyle, selectWidgetTarget} from './widgetConfig';
 
 /** Everything in the store that the widget snapshot depends on. */
 export const selectWidgetSource = createSelector(
-  [selectCruises, selectPortsById, selectWidgetTarget, selectWidgetStyle],
-  (cruises, portsById, target, style) => ({
+  [selectCruises, selectEmbarkTimeZones, selectWidgetTarget, selectWidgetStyle],
+  (cruises, timeZones, target, style) => ({
     cruises: cruises.map(cruise => ({
       ...cruise,
-      timeZone: portsById[cruise.embarkPortId ?? '']?.timeZone ?? null,
+      timeZone: timeZones[cruise.embarkPortId ?? ''] ?? null,
     })),
     target,
     style,

@@ -2,11 +2,11 @@ import {useIntl} from 'react-intl';
 import {DeleteAllDataRow} from '../../components/account/DeleteAllDataRow';
 import {ListCard} from '../../components/Card';
 import {Section} from '../../components/Section';
+import {ExportRow} from '../../components/sharing/ExportRow';
 import {selectCruises} from '../../store/cruises';
 import {selectHasLapsed} from '../../store/entitlement';
 import {useAppSelector} from '../../store/hooks';
 import {messages} from './messages';
-import {ExportRow} from '../../components/sharing/ExportRow';
 
 /** Keeps export and deletion reachable without a subscription, for anyone who may have data. */
 export const DataSection = () => {

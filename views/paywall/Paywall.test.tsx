@@ -105,7 +105,7 @@ test('Retry loads the plans after a failure', async () => {
   expect(await screen.findAllByRole('radio')).toHaveLength(2);
 });
 
-test.each([/Delete all my data/])(
+test.each([/Export/, /Delete all my data/])(
   '%s stays reachable after a lapse',
   async name => {
     const {services} = await launchApp();

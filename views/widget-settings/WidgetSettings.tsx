@@ -4,6 +4,7 @@ import {useIntl} from 'react-intl';
 import {StyleSheet, View} from 'react-native';
 import {Button} from '../../components/Button';
 import {ListCard} from '../../components/Card';
+import {useSplitCruises} from '../../components/cruises/useCountdown';
 import {ListRow} from '../../components/ListRow';
 import {useNavigation} from '../../components/navigation/useNavigation';
 import {useTopBar} from '../../components/navigation/useTopBar';
@@ -13,8 +14,7 @@ import {Section} from '../../components/Section';
 import {SegmentedControl} from '../../components/SegmentedControl';
 import {Text} from '../../components/Text';
 import {useNow} from '../../components/useNow';
-import {splitCruises} from '../../helpers/countdown';
-import {formatDate, getLocalDate} from '../../helpers/dateFormat';
+import {formatDate} from '../../helpers/dateFormat';
 import {buildWidgetSnapshot} from '../../helpers/widgetSnapshot';
 import {useServices} from '../../services/useServices';
 import {WIDGET_STYLES} from '../../services/widgetStore';
@@ -39,9 +39,7 @@ export const WidgetSettings = () => {
     () => buildWidgetSnapshot({...source, deviceTimeZone, nowMs}),
     [source, deviceTimeZone, nowMs],
   );
-  const {upcoming} = splitCruises(source.cruises, ({timeZone}) =>
-    getLocalDate(nowMs, timeZone ?? deviceTimeZone),
-  );
+  const {upcoming} = useSplitCruises();
   useTopBar({title: formatMessage(messages.title)});
 
   const targetOptions = [
