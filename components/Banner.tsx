@@ -35,7 +35,7 @@ const useStyles = createThemedStyles(({colors}) => ({
   opaqueBase: {
     borderRadius: 12,
     overflow: 'hidden',
-    backgroundColor: colors.background,
+    backgroundColor: colors.surface,
   },
   banner: {
     paddingHorizontal: 12,

@@ -28,6 +28,6 @@ test('a cruise 30 days ahead shows 30 days in My Cruises and on the widget', asy
   await openTab(page, 'More');
   await pressButton(page, 'Widget');
   await expect(
-    page.getByRole('img', {name: 'Small widget: 30 days, Noordam'}),
+    page.getByRole('img', {name: 'Ocean widget: 30 days, Noordam'}),
   ).toBeVisible();
 });

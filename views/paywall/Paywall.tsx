@@ -10,7 +10,7 @@ import {EmptyState} from '../../components/EmptyState';
 import {commonMessages} from '../../components/messages';
 import {useNavigation} from '../../components/navigation/useNavigation';
 import {SKY_COLOR} from '../../components/OceanScene';
-import {SkeletonList} from '../../components/Skeleton';
+import {SkeletonBlock, SkeletonList} from '../../components/Skeleton';
 import {selectHasLapsed} from '../../store/entitlement';
 import {useAppSelector} from '../../store/hooks';
 import {DataSection} from './DataSection';
@@ -50,7 +50,13 @@ export const Paywall = () => {
             <FeatureList />
           )}
 
-          {plans.length === 0 && !hasFailed && <SkeletonList rowCount={2} />}
+          {plans.length === 0 && !hasFailed && (
+            <>
+              <SkeletonList rowCount={2} />
+              <SkeletonBlock width="100%" height={52} />
+              <View style={styles.termsPlaceholder} />
+            </>
+          )}
           {plans.length === 0 && hasFailed && (
             <Card>
               <EmptyState
@@ -103,6 +109,8 @@ const styles = StyleSheet.create({
   statusBar: {backgroundColor: SKY_COLOR},
   content: {flexGrow: 1},
   body: {paddingHorizontal: 20, paddingTop: 16, gap: 12},
+  // Reserves the height of the renewal terms, so that nothing moves when the plans arrive.
+  termsPlaceholder: {height: 50},
   links: {
     marginTop: -10,
     flexDirection: 'row',

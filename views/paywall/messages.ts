@@ -29,7 +29,7 @@ export const messages = createMessages('paywall', {
   cancelled: 'Purchase cancelled. You haven’t been charged.',
   pending:
     'Your purchase is waiting for approval. Wakeline opens as soon as it goes through.',
-  failed: 'The purchase didn’t go through. Please try again.',
+  failed: 'The purchase didn’t go through. Try again.',
   unconfirmed:
     'The store hasn’t confirmed your purchase yet. Try Restore purchase in a moment.',
   nothingToRestore: 'There’s no active subscription on this store account.',

@@ -1,12 +1,16 @@
 import {useIntl} from 'react-intl';
 import {View} from 'react-native';
-import type {WidgetSnapshot} from '../../services/widgetStore';
+import {
+  WIDGET_STYLES,
+  type WidgetSnapshot,
+  type WidgetStyle,
+} from '../../services/widgetStore';
 import {radii} from '../../theme/theme';
 import {createThemedStyles} from '../../theme/useTheme';
 import {messages} from './messages';
 import {WidgetFace} from './WidgetFace';
 
-/** Both widget sizes, drawn from the current entry of the snapshot. */
+/** The snapshot's current entry: medium in the chosen style, and small in the other two. */
 export const WidgetPreview = ({snapshot}: {snapshot: WidgetSnapshot}) => {
   const {formatMessage} = useIntl();
   const styles = useStyles();
@@ -14,31 +18,44 @@ export const WidgetPreview = ({snapshot}: {snapshot: WidgetSnapshot}) => {
   const text = [entry.message || `${entry.figure} ${entry.unit}`, entry.title]
     .filter(Boolean)
     .join(', ');
+
+  const renderWidget = (widgetStyle: WidgetStyle) => {
+    const size = widgetStyle === snapshot.style ? 'medium' : 'small';
+    return (
+      <View
+        key={widgetStyle}
+        accessible
+        role="img"
+        aria-label={formatMessage(messages.preview, {
+          style: formatMessage(messages[widgetStyle]),
+          text,
+        })}
+        style={[styles.widget, size === 'small' && styles.small]}>
+        <WidgetFace entry={entry} size={size} widgetStyle={widgetStyle} />
+      </View>
+    );
+  };
+
   return (
     <View style={styles.homeScreen}>
-      {(['medium', 'small'] as const).map(size => (
-        <View
-          key={size}
-          accessible
-          role="img"
-          aria-label={formatMessage(messages[`${size}Preview`], {text})}
-          style={[styles.widget, styles[size]]}>
-          <WidgetFace entry={entry} size={size} widgetStyle={snapshot.style} />
-        </View>
-      ))}
+      {renderWidget(snapshot.style)}
+      <View style={styles.row}>
+        {WIDGET_STYLES.filter(style => style !== snapshot.style).map(
+          renderWidget,
+        )}
+      </View>
     </View>
   );
 };
 
 const useStyles = createThemedStyles(({colors}) => ({
   homeScreen: {
-    padding: 14,
+    padding: 12,
     gap: 10,
-    alignItems: 'center',
     borderRadius: radii.hero,
     backgroundColor: colors.fill,
   },
-  widget: {borderRadius: radii.hero, overflow: 'hidden'},
-  medium: {width: '100%', maxWidth: 338, height: 158},
-  small: {width: 158, height: 158},
+  row: {flexDirection: 'row', gap: 10},
+  widget: {height: 158, borderRadius: radii.hero, overflow: 'hidden'},
+  small: {flex: 1},
 }));

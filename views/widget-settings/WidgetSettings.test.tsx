@@ -28,7 +28,7 @@ const openWidgetSettings = async (departures: Record<string, number> = {}) => {
 const selectOption = async (name: RegExp) =>
   userEvent.press(await getVisibleScreen().findByRole('radio', {name}));
 const findPreview = (text: string) =>
-  getVisibleScreen().findByLabelText(`Small widget: ${text}`);
+  getVisibleScreen().findByLabelText(`Ocean widget: ${text}`);
 
 test('previews "Plan your next cruise" with an empty logbook', async () => {
   await openWidgetSettings();

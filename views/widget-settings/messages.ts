@@ -2,8 +2,7 @@ import {createMessages} from '../../i18n/createMessages';
 
 export const messages = createMessages('widgetSettings', {
   title: 'Widget',
-  mediumPreview: 'Medium widget: {text}',
-  smallPreview: 'Small widget: {text}',
+  preview: '{style} widget: {text}',
   style: 'Style',
   classic: 'Classic',
   ocean: 'Ocean',

@@ -30,5 +30,5 @@
         android:layout_gravity="bottom"
         android:paddingStart="14dp"
         android:paddingEnd="14dp"
-        android:paddingBottom="10dp" />
+        android:paddingBottom="6dp" />
 </FrameLayout>
