@@ -5,9 +5,10 @@ import {dependencies} from '../package.json';
 
 const FONT_FAMILIES = ['Fraunces', 'Inter'];
 
-/** Joins hard-wrapped lines, so that the text wraps to the screen. */
+/** Joins hard-wrapped lines and drops horizontal rules, so that the text wraps to the screen. */
 const readParagraphs = (path: string): string =>
   readFileSync(path, 'utf8')
+    .replace(/^[-=]{5,}\s*$/gm, '')
     .trim()
     .split(/\n\s*\n/)
     .map(paragraph => paragraph.replace(/\s+/g, ' ').trim())

@@ -2,14 +2,15 @@ import {useField} from 'formik';
 import Calendar from 'lucide-react-native/icons/calendar';
 import {useState} from 'react';
 import {useIntl} from 'react-intl';
-import type {StyleProp, ViewStyle} from 'react-native';
+import {StyleSheet, View, type StyleProp, type ViewStyle} from 'react-native';
+import {Button} from '../../components/Button';
 import {Field} from '../../components/forms/Field';
 import {PickerField} from '../../components/forms/PickerField';
 import {Sheet} from '../../components/Sheet';
 import {useNow} from '../../components/useNow';
 import {formatDate, getLocalDate} from '../../helpers/dateFormat';
 import {useServices} from '../../services/useServices';
-import {ChipGroup} from './ChipGroup';
+import {MIN_TOUCH_SIZE, radii} from '../../theme/theme';
 import {messages} from './messages';
 import {listUpcomingMonths} from './upcomingMonths';
 
@@ -35,19 +36,23 @@ export const MonthField = ({style}: {style: StyleProp<ViewStyle>}) => {
           onClose={() => setIsOpen(false)}>
           {listUpcomingMonths(today).map(({year, months}) => (
             <Field key={year} label={year}>
-              <ChipGroup
-                label={year}
-                options={months.map(month => ({
-                  value: month,
-                  label: formatDate(month, 'month'),
-                  accessibilityLabel: formatDate(month, 'monthYear'),
-                }))}
-                value={value}
-                onChange={month => {
-                  setValue(month);
-                  setIsOpen(false);
-                }}
-              />
+              <View role="radiogroup" aria-label={year} style={styles.grid}>
+                {months.map(month => (
+                  <Button
+                    key={month}
+                    role="radio"
+                    aria-label={formatDate(month, 'monthYear')}
+                    aria-checked={month === value}
+                    variant={month === value ? 'filled' : 'tinted'}
+                    label={formatDate(month, 'month')}
+                    style={styles.month}
+                    onPress={() => {
+                      setValue(month);
+                      setIsOpen(false);
+                    }}
+                  />
+                ))}
+              </View>
             </Field>
           ))}
         </Sheet>
@@ -55,3 +60,13 @@ export const MonthField = ({style}: {style: StyleProp<ViewStyle>}) => {
     </>
   );
 };
+
+const styles = StyleSheet.create({
+  grid: {flexDirection: 'row', flexWrap: 'wrap', columnGap: '2%', rowGap: 7},
+  month: {
+    width: '23.4%',
+    minHeight: MIN_TOUCH_SIZE,
+    paddingHorizontal: 0,
+    borderRadius: radii.input,
+  },
+});

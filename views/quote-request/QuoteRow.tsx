@@ -1,8 +1,9 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Clock from 'lucide-react-native/icons/clock';
+import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import {useIntl} from 'react-intl';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {Button} from '../../components/Button';
 import {IconTile} from '../../components/IconTile';
 import {ListRow} from '../../components/ListRow';
@@ -14,6 +15,7 @@ import {useServices} from '../../services/useServices';
 import {useAppDispatch, useAppSelector} from '../../store/hooks';
 import {selectIsConnected} from '../../store/lifecycle';
 import {retryQuote, type StoredQuote} from '../../store/quotes';
+import {MIN_TOUCH_SIZE} from '../../theme/theme';
 import {messages} from './messages';
 
 const STATUS_TILES = {
@@ -29,7 +31,6 @@ export const QuoteRow = ({quote}: {quote: StoredQuote}) => {
   const isConnected = useAppSelector(selectIsConnected);
 
   const tile = STATUS_TILES[quote.status];
-  const isFailed = quote.status === 'failed';
   const title = formatMessage(messages.quoteTitle, {
     region: formatMessage(regionMessages[quote.region]),
     month: formatDate(quote.month, 'monthYear'),
@@ -48,31 +49,36 @@ export const QuoteRow = ({quote}: {quote: StoredQuote}) => {
   );
 
   return (
-    <ListRow
-      leading={<IconTile {...tile} />}
-      title={title}
-      subtitle={formatMessage(detail, {date})}
-      trailing={
-        !isFailed && (
+    <View>
+      <ListRow
+        leading={<IconTile {...tile} />}
+        title={title}
+        subtitle={formatMessage(detail, {date})}
+        trailing={
           <Pill
             label={formatMessage(messages[quote.status])}
             color={tile.color}
           />
-        )
-      }
-      control={
-        isFailed && (
-          <Button
-            variant="plain"
-            label={formatMessage(commonMessages.retry)}
-            aria-label={formatMessage(messages.retryQuote, {title})}
-            style={styles.retryButton}
-            onPress={() => dispatch(retryQuote(quote.id))}
-          />
-        )
-      }
-    />
+        }
+      />
+      {quote.status === 'failed' && (
+        <Button
+          variant="tinted"
+          icon={RotateCw}
+          label={formatMessage(commonMessages.retry)}
+          aria-label={formatMessage(messages.retryQuote, {title})}
+          style={styles.retryButton}
+          onPress={() => dispatch(retryQuote(quote.id))}
+        />
+      )}
+    </View>
   );
 };
 
-const styles = StyleSheet.create({retryButton: {paddingHorizontal: 12}});
+const styles = StyleSheet.create({
+  retryButton: {
+    minHeight: MIN_TOUCH_SIZE,
+    marginHorizontal: 14,
+    marginBottom: 12,
+  },
+});

@@ -2,12 +2,12 @@ import {useField} from 'formik';
 import Globe from 'lucide-react-native/icons/globe';
 import {useState} from 'react';
 import {useIntl} from 'react-intl';
-import type {StyleProp, ViewStyle} from 'react-native';
+import {StyleSheet, View, type StyleProp, type ViewStyle} from 'react-native';
 import type {Region} from '../../api/generated';
+import {Chip} from '../../components/Chip';
 import {PickerField} from '../../components/forms/PickerField';
 import {REGIONS, regionMessages} from '../../components/ports/regions';
 import {Sheet} from '../../components/Sheet';
-import {ChipGroup} from './ChipGroup';
 import {messages} from './messages';
 
 export const RegionField = ({style}: {style: StyleProp<ViewStyle>}) => {
@@ -29,20 +29,30 @@ export const RegionField = ({style}: {style: StyleProp<ViewStyle>}) => {
         <Sheet
           title={formatMessage(messages.regionTitle)}
           onClose={() => setIsOpen(false)}>
-          <ChipGroup
-            label={formatMessage(messages.region)}
-            options={REGIONS.map(region => ({
-              value: region,
-              label: formatMessage(regionMessages[region]),
-            }))}
-            value={value}
-            onChange={region => {
-              setValue(region);
-              setIsOpen(false);
-            }}
-          />
+          <View
+            role="radiogroup"
+            aria-label={formatMessage(messages.region)}
+            style={styles.options}>
+            {REGIONS.map(region => (
+              <Chip
+                key={region}
+                role="radio"
+                aria-checked={region === value}
+                label={formatMessage(regionMessages[region])}
+                isSelected={region === value}
+                onPress={() => {
+                  setValue(region);
+                  setIsOpen(false);
+                }}
+              />
+            ))}
+          </View>
         </Sheet>
       )}
     </>
   );
 };
+
+const styles = StyleSheet.create({
+  options: {flexDirection: 'row', flexWrap: 'wrap', columnGap: 8},
+});

@@ -29,7 +29,7 @@ export const messages = createMessages('quoteRequest', {
   notes: 'Notes',
   notesPlaceholder: 'Cabin type, occasion, anything else',
   sharingNotice: 'We send only what’s on this form to the agency.',
-  checkFields: 'Check the fields marked in red.',
+  checkFields: 'Check the marked fields.',
   submit: 'Request a free quote',
 
   confirmationTitle: 'Thank you!',
@@ -46,7 +46,7 @@ export const messages = createMessages('quoteRequest', {
   waitingForConnection: 'Sends when you’re back online',
   waitingForDelivery: 'On its way to the agency',
   sentDetail: 'Requested {date}',
-  failedDetail: 'Failed to reach the agency',
+  failedDetail: 'Didn’t reach the agency',
   retryQuote: 'Retry {title}',
   showAll: 'Show all {count, number} requests',
 });

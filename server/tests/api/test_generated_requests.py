@@ -32,13 +32,14 @@ def add_docked_ship():
 
 
 @pytest.fixture(scope="module")
-def base_url():
+def base_url(tmp_path_factory):
     with create_temporary_environment(), run_http_server("dev.upstreams") as upstream_url:
         add_docked_ship()
         with run_http_server(
             "wakeline",
             "api",
             ACCOUNT_REQUESTS_PER_MINUTE="1000000",
+            PHOTO_DIRECTORY=str(tmp_path_factory.mktemp("photos")),
             WEATHER_FORECAST_URL=upstream_url,
             WEATHER_MARINE_URL=upstream_url,
         ) as url:

@@ -2,13 +2,15 @@
 
 from datetime import UTC, datetime
 
-from fastapi import APIRouter
+from fastapi import APIRouter, Request
 from pydantic import Field
 
+from wakeline.api.rate_limits import RateLimit, get_client_network
 from wakeline.database import open_session
-from wakeline.redis_client import get_redis
 from wakeline.schemas import ApiModel
 from wakeline.ships.service import get_newest_fix_time
+
+HEALTH_LIMIT = RateLimit("health", "1200/minute")
 
 router = APIRouter(prefix="/health", tags=["health"])
 
@@ -20,9 +22,10 @@ class Health(ApiModel):
 
 
 @router.get("")
-def get_health() -> Health:
+def get_health(request: Request) -> Health:
     """Respond with 200 if MySQL and Redis answer, and with 503 otherwise."""
-    get_redis().ping()
+    # The limit is kept in Redis, so this is also the Redis check.
+    HEALTH_LIMIT.enforce(get_client_network(request))
     with open_session() as session:
         fix_time = get_newest_fix_time(session)
     if fix_time is None:
