@@ -594,6 +594,8 @@ export type AccountCredentials = {
 };
 export type CodeAttempt = {
   code: string;
+  /** The token of the account that the device leaves */
+  previousToken?: string | null;
 };
 export type LinkCode = {
   code: string;

@@ -33,11 +33,12 @@ const eraseDeviceData: AppThunk<Promise<void>> = async (
 
 /** Switches to the code's account; the next sync merges the local rows in. Rejects with an `ApiError`. */
 export const joinAccount = (kind: CodeKind, code: string) =>
-  pauseSyncDuring(async (dispatch, _getState, {session}) => {
+  pauseSyncDuring(async (dispatch, _getState, {services, session}) => {
+    const previousToken = await services.tokenStore.getToken();
     const {redeemLinkCode, redeemRecoveryCode} = api.endpoints;
     const endpoint = kind === 'link' ? redeemLinkCode : redeemRecoveryCode;
     const {token} = await dispatch(
-      endpoint.initiate({codeAttempt: {code}}, {track: false}),
+      endpoint.initiate({codeAttempt: {code, previousToken}}, {track: false}),
     ).unwrap();
     await session.replaceToken(token);
   });

@@ -7,7 +7,7 @@ import type {BackgroundTask} from '../context';
 
 const messages = createMessages('accountGone', {
   title: 'Your data was deleted from the server',
-  body: 'This usually means it was deleted on a linked device. This phone still has its own copy. If you keep it, it’s backed up again, and you can link your devices afresh.',
+  body: 'This usually happens on a linked device. This phone still has its own copy. If you keep it, it’s backed up again, and you’ll need a new recovery code.',
   erase: 'Erase it',
   keep: 'Keep it',
 });

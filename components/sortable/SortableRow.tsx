@@ -1,5 +1,5 @@
 import GripVertical from 'lucide-react-native/icons/grip-vertical';
-import {useContext, type PropsWithChildren} from 'react';
+import {useContext, useState, type PropsWithChildren} from 'react';
 import {useIntl} from 'react-intl';
 import {
   AccessibilityInfo,
@@ -7,6 +7,7 @@ import {
   type AccessibilityActionEvent,
 } from 'react-native';
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
+import {radii} from '../../theme/theme';
 import {createThemedStyles} from '../../theme/useTheme';
 import {CardSegment} from '../Card';
 import {IconButton} from '../IconButton';
@@ -27,6 +28,7 @@ interface Props extends PropsWithChildren {
 export const SortableRow = ({name, removeLabel, onRemove, children}: Props) => {
   const styles = useStyles();
   const {formatMessage} = useIntl();
+  const [isSwiping, setIsSwiping] = useState(false);
   const controls = useContext(RowControlsContext);
   if (!controls) {
     throw new Error('SortableRow was rendered outside a SortableList.');
@@ -71,9 +73,13 @@ export const SortableRow = ({name, removeLabel, onRemove, children}: Props) => {
           rightThreshold={REMOVAL_SWIPE_DISTANCE}
           overshootRight={false}
           renderRightActions={renderRemovalPanel}
+          onSwipeableOpenStartDrag={() => setIsSwiping(true)}
+          onSwipeableClose={() => setIsSwiping(false)}
           onSwipeableOpen={() => onRemove()}
           childrenContainerStyle={styles.row}>
-          <View style={styles.content}>{children}</View>
+          <View style={[styles.content, isSwiping && styles.inert]}>
+            {children}
+          </View>
           <IconButton
             icon={GripVertical}
             label={formatMessage(messages.handle, {name})}
@@ -91,7 +97,7 @@ export const SortableRow = ({name, removeLabel, onRemove, children}: Props) => {
 
 const useStyles = createThemedStyles(({colors}) => ({
   dragged: {
-    borderRadius: 18,
+    borderRadius: radii.card,
     boxShadow: '0 6px 18px rgba(11, 31, 51, 0.22)',
   },
   row: {
@@ -101,6 +107,7 @@ const useStyles = createThemedStyles(({colors}) => ({
     backgroundColor: colors.surface,
   },
   content: {flex: 1},
+  inert: {pointerEvents: 'none'},
   removalPanel: {
     flex: 1,
     paddingHorizontal: 18,

@@ -1,7 +1,7 @@
 import {getVisibleScreen, launchApp} from '../playwright/app';
 import {openFavourites, starShips} from '../playwright/favourites';
 import {expect, test} from '../playwright/fixtures';
-import {startRowDrag} from '../playwright/gestures';
+import {startRowDrag, swipeLeft} from '../playwright/gestures';
 
 test('dragging a favourite by its handle reorders the list', async ({page}) => {
   await launchApp(page);
@@ -14,4 +14,18 @@ test('dragging a favourite by its handle reorders the list', async ({page}) => {
   await expect(
     getVisibleScreen(page).getByText(/^(Icon of the Seas|Noordam)$/),
   ).toHaveText(['Noordam', 'Icon of the Seas']);
+});
+
+test('swiping a favourite away does not open it', async ({page}) => {
+  await launchApp(page);
+  await openFavourites(page);
+  await starShips(page, ['Noordam']);
+
+  await swipeLeft(
+    getVisibleScreen(page).getByRole('button', {name: /^Noordam/}),
+  );
+
+  await expect(
+    getVisibleScreen(page).getByText('No favourite ships yet'),
+  ).toBeVisible();
 });

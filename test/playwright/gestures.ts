@@ -22,11 +22,8 @@ const pressAndMove = async (
   });
 };
 
-export const startSwipe = (target: Locator, distance: number) =>
-  pressAndMove(target, -distance, 0);
-
 export const swipeLeft = async (target: Locator) => {
-  await startSwipe(target, 140);
+  await pressAndMove(target, -140, 0);
   await target.page().mouse.up();
 };
 

@@ -8,7 +8,7 @@ import {
 import {captureScreen} from '../playwright/captureScreen';
 import {openFavourites, starShips} from '../playwright/favourites';
 import {test} from '../playwright/fixtures';
-import {startRowDrag, startSwipe} from '../playwright/gestures';
+import {startRowDrag, swipeLeft} from '../playwright/gestures';
 
 const SHIP_NAMES = [
   'Icon of the Seas',
@@ -40,12 +40,9 @@ test('favourite ships @main', async ({page, context}) => {
 
 test('swiping and dragging', async ({page}) => {
   await openFavouriteShips(page, SHIP_NAMES);
-  await startSwipe(
+  await swipeLeft(
     getVisibleScreen(page).getByRole('button', {name: /^Disney Wish/}),
-    125,
   );
-  await captureScreen(page, 'favourites-swipe');
-  await page.mouse.up();
   await page.getByText('Disney Wish removed').waitFor();
   await captureScreen(page, 'favourites-undo');
   await startRowDrag(page, 'Icon of the Seas', 45);

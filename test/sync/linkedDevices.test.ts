@@ -24,6 +24,7 @@ import {
   selectIsAccountGone,
   selectSyncStatus,
 } from '../../store/sync/syncStatus';
+import {createMemoryTokenStore} from '../fakes/storage';
 import {HOUR_MS, runWithClockOffset} from './clock';
 import {
   launchDevice,
@@ -225,6 +226,22 @@ describe('accounts', () => {
 
     expect(listShipNames(phone)).toEqual(['Iona', 'Noordam']);
     expect(listShipNames(newPhone)).toEqual(['Iona', 'Noordam']);
+  });
+
+  test('deleting all data includes the account that a device had before it was linked', async () => {
+    const newPhone = await launchWithSyncedCruise('Iona');
+    const tokenStore = createMemoryTokenStore();
+    await tokenStore.setToken((await newPhone.services.tokenStore.getToken())!);
+    const previousAccountDevice = await launchDevice({
+      apiUrl: api.url,
+      tokenStore,
+    });
+    await linkDevices(phone, newPhone);
+
+    await newPhone.dispatch(deleteAllData());
+    await previousAccountDevice.sync();
+
+    expect(selectIsAccountGone(previousAccountDevice.getState())).toBe(true);
   });
 
   test('a recovery code brings the logbook to a new phone', async () => {

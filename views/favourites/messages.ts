@@ -10,9 +10,9 @@ export const messages = createMessages('favourites', {
   hint: 'Drag to reorder. Swipe left to remove.',
   emptyTitle: 'No favourite {kind, select, ship {ships} other {ports}} yet',
   emptyBody:
-    'Tap the star on {kind, select, ship {a ship to follow it here and on Home} other {a port to keep it close at hand}}.',
+    'Tap the star on {kind, select, ship {a ship to follow it here and on Home} other {a port to find it here}}.',
   findShip: 'Find a ship',
   browsePorts: 'Browse ports',
   unlistedName: '{kind, select, ship {Unlisted ship} other {Unlisted port}}',
-  unlistedDetail: 'Wakeline has no details for it right now',
+  unlistedDetail: 'No details right now',
 });

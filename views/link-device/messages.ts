@@ -5,7 +5,7 @@ export const messages = createMessages('linkDevice', {
   show: 'Show a code',
   introTitle: 'One logbook on every device',
   introBody:
-    'Linked devices share their cruises, photos, checklists and favourites. No sign-in needed.',
+    'Linked devices share their cruises, photos, checklists and favourites.',
   getCode: 'Get a link code',
   getNewCode: 'Get a new code',
   codeTitle: 'Your link code',

@@ -19,6 +19,8 @@ def upgrade() -> None:
         sa.Column("link_code_hash", sa.String(64), unique=True),
         sa.Column("link_code_expires_at", UtcDateTime),
         sa.Column("recovery_code_hash", sa.String(64), unique=True),
+        sa.Column("device_count", sa.Integer, nullable=False, server_default="1"),
+        sa.Column("successor_id", sa.Uuid(native_uuid=False), index=True),
     )
 
 

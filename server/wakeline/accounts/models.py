@@ -17,3 +17,6 @@ class Account(Base):
     link_code_hash: Mapped[str | None] = mapped_column(String(64), unique=True)
     link_code_expires_at: Mapped[datetime | None]
     recovery_code_hash: Mapped[str | None] = mapped_column(String(64), unique=True)
+    device_count: Mapped[int] = mapped_column(server_default="1")
+    # The account that its last device joined. Deleting that account deletes this one too.
+    successor_id: Mapped[UUID | None] = mapped_column(index=True)

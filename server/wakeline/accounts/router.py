@@ -1,9 +1,11 @@
+from contextlib import suppress
 from datetime import UTC, datetime
 from uuid import UUID
 
 from fastapi import APIRouter, HTTPException, Request
 
 from wakeline.accounts import service
+from wakeline.accounts.devices import delete_with_predecessors, record_join, record_leave
 from wakeline.accounts.schemas import AccountCredentials, CodeAttempt, LinkCode, RecoveryCode
 from wakeline.api.authentication import AccountId, get_token_authority
 from wakeline.api.rate_limits import RateLimit, get_client_network
@@ -24,6 +26,17 @@ def build_credentials(request: Request, account_id: UUID) -> AccountCredentials:
     return AccountCredentials(token=token, user_id=account_id)
 
 
+def join_account(request: Request, account_id: UUID, attempt: CodeAttempt) -> AccountCredentials:
+    # Two transactions, so that devices that swap accounts at once cannot deadlock.
+    with open_session() as session, session.begin():
+        record_join(session, account_id)
+    if attempt.previous_token:
+        with suppress(service.UnauthorizedError), open_session() as session, session.begin():
+            previous_id = get_token_authority(request).decode_token(attempt.previous_token)
+            record_leave(session, previous_id, account_id)
+    return build_credentials(request, account_id)
+
+
 @router.post("/accounts", status_code=201)
 def create_account(request: Request) -> AccountCredentials:
     ACCOUNT_CREATION_LIMIT.enforce(get_client_network(request))
@@ -40,7 +53,7 @@ def redeem_link_code(request: Request, attempt: CodeAttempt) -> AccountCredentia
         account_id = service.consume_link_code(session, attempt.code, datetime.now(UTC))
     if account_id is None:
         raise HTTPException(404, "The link code is unknown, used or expired")
-    return build_credentials(request, account_id)
+    return join_account(request, account_id, attempt)
 
 
 @router.post("/accounts/recover")
@@ -51,7 +64,7 @@ def redeem_recovery_code(request: Request, attempt: CodeAttempt) -> AccountCrede
         account_id = service.find_account_by_recovery_code(session, attempt.code)
     if account_id is None:
         raise HTTPException(404, "The recovery code is unknown or was replaced")
-    return build_credentials(request, account_id)
+    return join_account(request, account_id, attempt)
 
 
 @router.post("/me/link-code", status_code=201)
@@ -74,6 +87,7 @@ def create_recovery_code(account_id: AccountId) -> RecoveryCode:
 def delete_account(request: Request, account_id: AccountId) -> None:
     """Delete the account with all of its data, which invalidates its tokens."""
     with open_session() as session, session.begin():
-        session.delete(service.lock_account(session, account_id))
+        deleted_ids = delete_with_predecessors(session, account_id)
     get_token_authority(request).clear_cache()
-    delete_account_files(account_id)
+    for deleted_id in deleted_ids:
+        delete_account_files(deleted_id)

@@ -22,3 +22,6 @@ class RecoveryCode(ApiModel):
 
 class CodeAttempt(ApiModel):
     code: str = Field(min_length=1, max_length=100)
+    previous_token: str | None = Field(
+        default=None, max_length=1000, description="The token of the account that the device leaves"
+    )

@@ -34,7 +34,7 @@ class TokenAuthority:
         cache = self._account_ids_by_token
         account_id = cache.get(token)
         if account_id is None:
-            account_id = self._decode_token(token)
+            account_id = self.decode_token(token)
             await run_in_threadpool(verify_account_exists, account_id)
             # If the cache was cleared during the query, this writes to the discarded one.
             cache[token] = account_id
@@ -44,7 +44,7 @@ class TokenAuthority:
         self._account_ids_by_token = {}
         self._cache_expiry = monotonic() + CACHE_LIFETIME_SECONDS
 
-    def _decode_token(self, token: str) -> UUID:
+    def decode_token(self, token: str) -> UUID:
         try:
             claims = jwt.decode(token, self._key, [ALGORITHM], options={"require": ["sub"]})
             return UUID(claims["sub"])
