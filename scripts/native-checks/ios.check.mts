@@ -64,6 +64,13 @@ test('every image of an asset catalog exists', () => {
   assertContainsAll(listFiles('ios/*.png'), imagePaths);
 });
 
+test('the Podfile installs Google Maps and the location permission handler', () => {
+  assertContainsAll(findCaptures(readText('ios/Podfile'), /'([^']+)'/g), [
+    'react-native-maps/Google',
+    'LocationWhenInUse',
+  ]);
+});
+
 test('the app embeds the widget extension', () => {
   assert.deepEqual(listPhaseFiles('Wakeline', 'PBXCopyFilesBuildPhase'), [
     'ios/WakelineWidget.appex',

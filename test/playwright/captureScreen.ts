@@ -23,7 +23,11 @@ export const captureScreen = async (
 ): Promise<void> => {
   const project = test.info().project.name;
   if (project === 'large-text') {
-    await page.addStyleTag({content: 'body {text-size-adjust: 200%}'});
+    // Text inside a picture, such as the widget preview, does not scale on a phone.
+    await page.addStyleTag({
+      content:
+        'body {text-size-adjust: 200%} [role=img] {text-size-adjust: 100%}',
+    });
   }
   for (const colorScheme of ['dark', 'light'] as const) {
     await page.emulateMedia({colorScheme});
