@@ -92,7 +92,7 @@ export const CountdownCard = ({
         variant="countdown"
         color="onImage"
         maxFontSizeMultiplier={1.3}
-        style={headlineStyles[countdown.phase]}>
+        style={[styles.headline, headlineStyles[countdown.phase]]}>
         {intl.formatMessage(countdownMessages[countdown.phase], {
           ...countdown,
           unit: renderUnit,
@@ -106,14 +106,16 @@ export const CountdownCard = ({
 };
 
 const headlineStyles = StyleSheet.create({
-  before: {},
-  today: {fontSize: 54, lineHeight: 70},
-  during: {fontSize: 48, lineHeight: 68},
-  after: {fontSize: 34, lineHeight: 42, marginTop: 6},
+  before: {marginVertical: -5},
+  today: {fontSize: 54, marginVertical: 3},
+  during: {fontSize: 48, marginTop: 10, marginBottom: 4},
+  after: {fontSize: 34, marginTop: 6},
 });
 
 const styles = StyleSheet.create({
-  unit: {fontFamily: fonts.semiBold, fontSize: 16},
+  // The font's own line height, because each platform applies a fixed one differently to mixed sizes.
+  headline: {lineHeight: undefined},
+  unit: {fontFamily: fonts.semiBold, fontSize: 18},
   // Wraps before it reaches the artwork's ship.
   caption: {maxWidth: '66%', fontSize: 14, lineHeight: 19},
   detailsRow: {

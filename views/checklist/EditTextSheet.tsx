@@ -7,6 +7,8 @@ import {SheetTextField} from '../../components/forms/SheetTextField';
 import {commonMessages} from '../../components/messages';
 import {Sheet} from '../../components/Sheet';
 
+const MAX_SINGLE_LINE_LENGTH = 32;
+
 interface Props {
   title: string;
   label: string;
@@ -48,7 +50,12 @@ export const EditTextSheet = ({
         onSubmit={saveText}>
         {({submitForm}) => (
           <>
-            <SheetTextField name="text" label={label} />
+            <SheetTextField
+              name="text"
+              label={label}
+              multiline={initialValues.text.length > MAX_SINGLE_LINE_LENGTH}
+              submitBehavior="blurAndSubmit"
+            />
             <Button
               label={formatMessage(commonMessages.save)}
               onPress={submitForm}

@@ -83,7 +83,7 @@ const useStyles = createThemedStyles(({colors}) => ({
     width: 24,
     height: 24,
     borderRadius: 12,
-    borderWidth: 1.8,
+    borderWidth: 2,
     borderColor: colors.textMuted,
     alignItems: 'center',
     justifyContent: 'center',
