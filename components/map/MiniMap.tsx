@@ -15,7 +15,7 @@ import {ThemedMap} from './ThemedMap';
 import {useLayoutSize} from './useLayoutSize';
 
 const INSETS = {top: 38, right: 52, bottom: 38, left: 52};
-const SHIP_RADIUS = 16;
+const SHIP_RADIUS = 13;
 
 type Props = Route & {
   accessibilityLabel: string;
@@ -45,20 +45,26 @@ export const MiniMap = ({
     height,
   });
   const locatedShips = ships.filter(hasPosition);
-  const linePoints = [...track, ...plannedRoute];
-  const camera = fitCamera([...locatedShips, ...ports, ...linePoints], {
-    size,
-    insets: INSETS,
-    maxZoom,
-  });
+  const camera = fitCamera(
+    [...locatedShips, ...ports, ...track, ...plannedRoute],
+    {
+      size,
+      insets: INSETS,
+      maxZoom,
+    },
+  );
   if (!camera) {
     return null;
   }
 
-  const portPins = layoutPortPins(ports, camera, [
-    ...locatedShips.map(({lat, lon}) => ({lat, lon, radius: SHIP_RADIUS})),
-    ...linePoints.map(({lat, lon}) => ({lat, lon, radius: 0})),
-  ]);
+  const portPins = layoutPortPins(ports, camera, {
+    obstacles: locatedShips.map(({lat, lon}) => ({
+      lat,
+      lon,
+      radius: SHIP_RADIUS,
+    })),
+    lines: [track, plannedRoute],
+  });
   return (
     <View
       accessible

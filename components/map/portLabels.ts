@@ -6,8 +6,12 @@ export type MapPort = Coordinate & {id: string; name: string};
 /** `labelOffset` is in points below the pin, or null if the label has no room. */
 export type PortPin<Port> = {port: Port; labelOffset: number | null};
 
-/** A marker or line vertex that labels avoid where they can. */
-export type Obstacle = Coordinate & {radius: number};
+type LabelConstraints = {
+  /** Markers that a label must not touch. */
+  obstacles: readonly (Coordinate & {radius: number})[];
+  /** Lines that a label avoids where it can. */
+  lines?: readonly (readonly Coordinate[])[];
+};
 
 type Box = Point & {halfWidth: number; halfHeight: number};
 
@@ -15,7 +19,9 @@ export const PORT_PIN_RADIUS = 6;
 export const PORT_LABEL_HEIGHT = 16;
 export const PORT_LABEL_MAX_WIDTH = 140;
 const AVERAGE_CHARACTER_WIDTH = 7;
-const LABEL_OFFSETS = [-16, 16, -28, 28];
+const NEAR_OFFSETS = [-16, 16];
+const FAR_OFFSETS = [-28, 28];
+const LINE_SAMPLE_SPACING = 6;
 
 const boxesOverlap = (a: Box, b: Box): boolean =>
   Math.abs(a.x - b.x) < a.halfWidth + b.halfWidth &&
@@ -38,34 +44,58 @@ const createLabelBox = (name: string, pin: Point, offset: number): Box => ({
   halfHeight: PORT_LABEL_HEIGHT / 2,
 });
 
+/** Returns points along `line`, about `LINE_SAMPLE_SPACING` apart on screen. */
+const sampleLine = (line: readonly Coordinate[], camera: Camera): Box[] => {
+  const vertices = line.map(vertex => getScreenOffset(camera, vertex));
+  return vertices.flatMap((end, index) => {
+    const start = vertices[index - 1] ?? end;
+    const delta = {x: end.x - start.x, y: end.y - start.y};
+    const length = Math.ceil(
+      Math.hypot(delta.x, delta.y) / LINE_SAMPLE_SPACING,
+    );
+    return Array.from({length}, (_, step) =>
+      createSquare(
+        {
+          x: start.x + (delta.x * step) / length,
+          y: start.y + (delta.y * step) / length,
+        },
+        1,
+      ),
+    );
+  });
+};
+
 /** Lays out labels in the order of `ports`, so that no two of them overlap. */
 export const layoutPortPins = <Port extends MapPort>(
   ports: readonly Port[],
   camera: Camera,
-  obstacles: readonly Obstacle[],
+  {obstacles, lines = []}: LabelConstraints,
 ): PortPin<Port>[] => {
-  const obstacleBoxes = obstacles.map(obstacle =>
+  const markerBoxes = obstacles.map(obstacle =>
     createSquare(getScreenOffset(camera, obstacle), obstacle.radius),
   );
-  const occupiedBoxes: Box[] = [];
+  const lineBoxes = lines.flatMap(line => sampleLine(line, camera));
+  const portBoxes: Box[] = [];
 
   return ports.map(port => {
     const pin = createSquare(getScreenOffset(camera, port), PORT_PIN_RADIUS);
-    if (countOverlaps(pin, occupiedBoxes) > 0) {
+    if (countOverlaps(pin, portBoxes) > 0) {
       return {port, labelOffset: null};
     }
-    const [best] = LABEL_OFFSETS.map(offset => ({
-      offset,
-      box: createLabelBox(port.name, pin, offset),
-    }))
-      .filter(({box}) => countOverlaps(box, occupiedBoxes) === 0)
+    const isCovered = countOverlaps(pin, markerBoxes) > 0;
+    const offsets = [...NEAR_OFFSETS, ...(isCovered ? FAR_OFFSETS : [])];
+    const [best] = offsets
+      .map(offset => ({offset, box: createLabelBox(port.name, pin, offset)}))
+      .filter(
+        ({box}) =>
+          countOverlaps(box, portBoxes) + countOverlaps(box, markerBoxes) === 0,
+      )
       .sort(
         (a, b) =>
-          countOverlaps(a.box, obstacleBoxes) -
-          countOverlaps(b.box, obstacleBoxes),
+          countOverlaps(a.box, lineBoxes) - countOverlaps(b.box, lineBoxes),
       );
     if (best) {
-      occupiedBoxes.push(pin, best.box);
+      portBoxes.push(pin, best.box);
     }
     return {port, labelOffset: best?.offset ?? null};
   });

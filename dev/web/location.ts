@@ -6,7 +6,7 @@ const getPosition = () =>
     navigator.geolocation.getCurrentPosition(
       ({coords}) => resolve({lat: coords.latitude, lon: coords.longitude}),
       reject,
-      {timeout: 15_000},
+      {maximumAge: 60_000, timeout: 15_000},
     ),
   );
 

@@ -9,13 +9,18 @@ export const openMap = async (page: Page): Promise<void> => {
 
 export const openSearch = async (page: Page): Promise<void> => {
   await openMap(page);
-  await getVisibleScreen(page).getByRole('button', {name: 'Search ships'}).click();
+  await getVisibleScreen(page)
+    .getByRole('button', {name: 'Search ships'})
+    .click();
 };
 
 export const searchShips = (page: Page, query: string): Promise<void> =>
   page.getByRole('searchbox', {name: 'Search ships'}).fill(query);
 
-export const openShipDetail = async (page: Page, name: string): Promise<void> => {
+export const openShipDetail = async (
+  page: Page,
+  name: string,
+): Promise<void> => {
   await openSearch(page);
   await searchShips(page, name);
   await pressButton(page, new RegExp(`^${name}`));

@@ -4,11 +4,16 @@ import {getVisibleScreen, pressButton} from '../playwright/app';
 import {captureScreen} from '../playwright/captureScreen';
 import {test} from '../playwright/fixtures';
 import {openMap} from '../playwright/ships';
-import {stubFleet} from './caribbeanFleet';
+import {stubFleet} from '../playwright/caribbeanFleet';
 
-const waitForText = (page: Page, text: string | RegExp) => getVisibleScreen(page).getByText(text).first().waitFor();
+const waitForText = (page: Page, text: string | RegExp) =>
+  getVisibleScreen(page).getByText(text).first().waitFor();
 
-const waitForPorts = (page: Page) => page.getByRole('button', {name: /^Port of/}).first().waitFor();
+const waitForPorts = (page: Page) =>
+  page
+    .getByRole('button', {name: /^Port of/})
+    .first()
+    .waitFor();
 
 const openCaribbeanMap = async (page: Page) => {
   await stubFleet(page);

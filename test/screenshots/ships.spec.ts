@@ -2,7 +2,7 @@ import {getVisibleScreen, pressButton} from '../playwright/app';
 import {captureScreen} from '../playwright/captureScreen';
 import {test} from '../playwright/fixtures';
 import {openSearch, openShipDetail, searchShips} from '../playwright/ships';
-import {stubFleet} from './caribbeanFleet';
+import {stubFleet} from '../playwright/caribbeanFleet';
 
 test.beforeEach(({page}) => stubFleet(page));
 

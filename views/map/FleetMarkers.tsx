@@ -40,9 +40,11 @@ export const FleetMarkers = memo(
       () => createShipIndex(ships.filter(({id}) => id !== selectedShipId)),
       [selectedShipId, ships],
     );
+    const selectedShip = ships.find(({id}) => id === selectedShipId);
     const markers = useMemo(
-      () => selectVisibleMarkers(shipIndex, ports, {camera, size}),
-      [camera, ports, shipIndex, size],
+      () =>
+        selectVisibleMarkers(shipIndex, ports, {camera, size, selectedShip}),
+      [camera, ports, selectedShip, shipIndex, size],
     );
     return (
       <>

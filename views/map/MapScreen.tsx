@@ -20,6 +20,7 @@ import {MapStatus} from './MapStatus';
 import {messages} from './messages';
 import {NearbyLayer} from './NearbyLayer';
 import {SelectedShipLayer} from './SelectedShipLayer';
+import {StatusBarScrim} from './StatusBarScrim';
 import {useMapState} from './useMapState';
 import {useTileStatus} from './useTileStatus';
 
@@ -71,6 +72,7 @@ export const MapScreen = () => {
           <SelectedShipLayer ship={selectedShip} />
         )}
       </ThemedMap>
+      <StatusBarScrim />
       <MapControls
         selectedLines={state.selectedLines}
         arePortsShown={arePortsShown}

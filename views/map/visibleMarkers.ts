@@ -1,7 +1,6 @@
 import {
   layoutPortPins,
   type MapPort,
-  type Obstacle,
   type PortPin,
 } from '../../components/map/portLabels';
 import {
@@ -22,16 +21,18 @@ const MAX_PORT_CANDIDATE_COUNT = 120;
 const OVERSCAN_POINTS = 80;
 
 /** Indexed by `cruiseTier`: major hubs appear first, other harbours last. */
-const MIN_ZOOM_BY_CRUISE_TIER = [8.5, 6.5, 5, 3.5];
+const MIN_ZOOM_BY_CRUISE_TIER = [8.5, 7, 5.8, 3.8];
 
 const SHIP_RADIUS = 10;
-const CLUSTER_RADIUS = 19;
+const CLUSTER_RADIUS = 17;
 
 type RankedPort = MapPort & {cruiseTier: number};
 
 export type VisibleMarkers<Ship, Port> = ShipGroups<Ship> & {
   portPins: PortPin<Port>[];
 };
+
+type Viewport = {camera: Camera; size: Size; selectedShip?: Coordinate};
 
 const selectPorts = <Port extends RankedPort>(
   ports: readonly Port[],
@@ -47,7 +48,7 @@ const selectPorts = <Port extends RankedPort>(
     .sort((a, b) => b.cruiseTier - a.cruiseTier)
     .slice(0, MAX_PORT_CANDIDATE_COUNT);
 
-const createObstacles = (markers: Coordinate[], radius: number): Obstacle[] =>
+const createObstacles = (markers: Coordinate[], radius: number) =>
   markers.map(({lat, lon}) => ({lat, lon, radius}));
 
 /** Returns the ships, clusters and port pins to mount for one camera position. */
@@ -57,7 +58,7 @@ export const selectVisibleMarkers = <
 >(
   shipIndex: ShipIndex<Ship>,
   ports: readonly Port[],
-  {camera, size}: {camera: Camera; size: Size},
+  {camera, size, selectedShip}: Viewport,
 ): VisibleMarkers<Ship, Port> => {
   const bounds = getVisibleBounds(camera, {
     width: size.width + 2 * OVERSCAN_POINTS,
@@ -71,11 +72,12 @@ export const selectVisibleMarkers = <
   const obstacles = [
     ...createObstacles(ships, SHIP_RADIUS),
     ...createObstacles(clusters, CLUSTER_RADIUS),
+    ...createObstacles(selectedShip ? [selectedShip] : [], CLUSTER_RADIUS),
   ];
   const portPins = layoutPortPins(
     selectPorts(ports, bounds, camera.zoom),
     camera,
-    obstacles,
+    {obstacles},
   )
     .filter(({labelOffset}) => labelOffset !== null)
     .slice(0, MAX_PORT_MARKER_COUNT);

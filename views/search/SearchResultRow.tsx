@@ -32,7 +32,7 @@ export const SearchResultRow = ({ship, query, onPress}: Props) => {
     <ShipRow
       ship={ship}
       title={<HighlightedName name={ship.name} query={query} />}
-      subtitle={staleness ? `${ship.line} · ${staleness}` : ship.line}
+      subtitle={staleness ? `${ship.line}\n${staleness}` : ship.line}
       trailing={ship.updatedAt !== null && <ShipStatusPill ship={ship} />}
       onPress={onPress}
     />

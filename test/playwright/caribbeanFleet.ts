@@ -1,11 +1,27 @@
 import type {Page} from '@playwright/test';
 
 import type {PortCall, Ship, Track} from '../../api/generated';
-import {createFleetReply, createShip, getMinutesAgo, NO_POSITION} from '../stub-api/ships';
+import {
+  createFleetReply,
+  createShip,
+  getMinutesAgo,
+  NO_POSITION,
+} from '../stub-api/ships';
 
-type Row = [name: string, line: string, lat: number, lon: number, headingDeg: number | null, overrides?: Partial<Ship>];
+type Row = [
+  name: string,
+  line: string,
+  lat: number,
+  lon: number,
+  headingDeg: number | null,
+  overrides?: Partial<Ship>,
+];
 
-const dockAt = (portId: string): Partial<Ship> => ({status: 'docked', speedKn: 0, portId});
+const dockAt = (portId: string): Partial<Ship> => ({
+  status: 'docked',
+  speedKn: 0,
+  portId,
+});
 const NO_DESTINATION = {destination: null, destinationPortId: null, eta: null};
 
 // prettier-ignore
@@ -34,19 +50,43 @@ const ROWS: Row[] = [
   ['Hanseatic Spirit', 'Hapag-Lloyd', 0, 0, null, NO_POSITION],
 ];
 
-export const caribbeanShips = ROWS.map(([name, line, lat, lon, headingDeg, overrides], index) =>
-  createShip({id: `${9829930 + index}`, name, line, lat, lon, headingDeg, ...overrides}),
+export const caribbeanShips = ROWS.map(
+  ([name, line, lat, lon, headingDeg, overrides], index) =>
+    createShip({
+      id: `${9829930 + index}`,
+      name,
+      line,
+      lat,
+      lon,
+      headingDeg,
+      ...overrides,
+    }),
 );
 
 // prettier-ignore
 const TRACK_FROM_MIAMI = [[25.77, -80.17], [25.7, -80.0], [25.1, -80.08], [24.6, -80.6], [24.2, -81.7]] as const;
 
 const track: Track = {
-  points: TRACK_FROM_MIAMI.map(([lat, lon], index) => ({lat, lon, time: getMinutesAgo(720 - index * 120)})),
+  points: TRACK_FROM_MIAMI.map(([lat, lon], index) => ({
+    lat,
+    lon,
+    time: getMinutesAgo(720 - index * 120),
+  })),
 };
 
-const createCall = (kind: PortCall['kind'], portId: string, portName: string, hoursAgo: number): PortCall => ({
-  kind, portId, portName, portTimeZone: 'America/New_York', shipId: '9829930', time: getMinutesAgo(hoursAgo * 60), actual: true,
+const createCall = (
+  kind: PortCall['kind'],
+  portId: string,
+  portName: string,
+  hoursAgo: number,
+): PortCall => ({
+  kind,
+  portId,
+  portName,
+  portTimeZone: 'America/New_York',
+  shipId: '9829930',
+  time: getMinutesAgo(hoursAgo * 60),
+  actual: true,
 });
 
 const calls = [
@@ -59,9 +99,17 @@ const calls = [
 /** Replaces the fleet with fixed ships. Only Icon of the Seas has a track and calls. */
 export const stubFleet = async (page: Page, ships = caribbeanShips) => {
   await page.routeWebSocket('**/ships/live', () => {});
-  await page.route('**/ships/changes*', route => route.fulfill({json: createFleetReply(ships)}));
-  await page.route('**/ships/*/track*', route => route.fulfill({json: {points: []}}));
+  await page.route('**/ships/changes*', route =>
+    route.fulfill({json: createFleetReply(ships)}),
+  );
+  await page.route('**/ships/*/track*', route =>
+    route.fulfill({json: {points: []}}),
+  );
   await page.route('**/ships/*/calls', route => route.fulfill({json: []}));
-  await page.route('**/ships/9829930/track*', route => route.fulfill({json: track}));
-  await page.route('**/ships/9829930/calls', route => route.fulfill({json: calls}));
+  await page.route('**/ships/9829930/track*', route =>
+    route.fulfill({json: track}),
+  );
+  await page.route('**/ships/9829930/calls', route =>
+    route.fulfill({json: calls}),
+  );
 };
