@@ -1,7 +1,9 @@
 import type {Page} from '@playwright/test';
 
-import type {PortCall, Ship, Track} from '../../api/generated';
+import type {Ship, Track} from '../../api/generated';
+import {stubPorts} from '../stub-api/ports';
 import {
+  createCall,
   createFleetReply,
   createShip,
   getMinutesAgo,
@@ -74,26 +76,11 @@ const track: Track = {
   })),
 };
 
-const createCall = (
-  kind: PortCall['kind'],
-  portId: string,
-  portName: string,
-  hoursAgo: number,
-): PortCall => ({
-  kind,
-  portId,
-  portName,
-  portTimeZone: 'America/New_York',
-  shipId: '9829930',
-  time: getMinutesAgo(hoursAgo * 60),
-  actual: true,
-});
-
 const calls = [
-  createCall('departure', 'USMIA', 'Miami', 11.6),
-  createCall('arrival', 'USMIA', 'Miami', 21.2),
-  createCall('departure', 'BSNAS', 'Nassau', 35.1),
-  createCall('arrival', 'BSNAS', 'Nassau', 44.4),
+  createCall('departure', stubPorts.miami, 696),
+  createCall('arrival', stubPorts.miami, 1272),
+  createCall('departure', stubPorts.nassau, 2106),
+  createCall('arrival', stubPorts.nassau, 2664),
 ];
 
 /** Replaces the fleet with fixed ships. Only Icon of the Seas has a track and calls. */

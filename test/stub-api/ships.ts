@@ -1,4 +1,10 @@
-import type {PortCall, Ship, ShipChanges, Track} from '../../api/generated';
+import type {
+  Port,
+  PortCall,
+  Ship,
+  ShipChanges,
+  Track,
+} from '../../api/generated';
 
 export const getMinutesAgo = (minuteCount: number): string =>
   new Date(Date.now() - minuteCount * 60_000).toISOString();
@@ -37,6 +43,20 @@ export const NO_POSITION = {
   status: 'unknown',
   updatedAt: null,
 } satisfies Partial<Ship>;
+
+export const createCall = (
+  kind: PortCall['kind'],
+  port: Port,
+  minutesAgo: number,
+): PortCall => ({
+  kind,
+  portId: port.id,
+  portName: port.name,
+  portTimeZone: port.timeZone,
+  shipId: '9829930',
+  time: getMinutesAgo(minutesAgo),
+  actual: true,
+});
 
 /** A complete reply of `GET /ships/changes`. */
 export const createFleetReply = (ships: Ship[]): ShipChanges => ({
