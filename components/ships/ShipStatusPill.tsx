@@ -5,7 +5,7 @@ import {getCurrentStatus, isStale} from '../../helpers/staleness';
 import type {ColorRole} from '../../theme/theme';
 import {Pill} from '../Pill';
 import {useNow} from '../useNow';
-import {statusMessages} from './messages';
+import {shipMessages, statusMessages} from './messages';
 
 const STATUS_COLORS: Record<ShipStatus, ColorRole> = {
   underway: 'success',
@@ -19,7 +19,11 @@ export const ShipStatusPill = ({ship}: {ship: Ship}) => {
   const status = getCurrentStatus(ship, now);
   return (
     <Pill
-      label={useIntl().formatMessage(statusMessages[status])}
+      label={useIntl().formatMessage(
+        ship.updatedAt === null
+          ? shipMessages.noPosition
+          : statusMessages[status],
+      )}
       color={isStale(ship, now) ? 'textMuted' : STATUS_COLORS[status]}
     />
   );

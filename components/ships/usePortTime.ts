@@ -3,12 +3,21 @@ import {useIntl} from 'react-intl';
 import {useNow} from '../useNow';
 import {useTimeFormatter} from '../useUnits';
 import {countDaysBetween} from '../../helpers/calendarDates';
-import {formatDate, getLocalDate} from '../../helpers/dateFormat';
+import {
+  type DateStyle,
+  formatDate,
+  getLocalDate,
+} from '../../helpers/dateFormat';
 import {useServices} from '../../services/useServices';
 import {shipMessages} from './messages';
 
-/** Further from today than this, a weekday would be ambiguous. */
-const MAX_WEEKDAY_DISTANCE_DAYS = 6;
+/** Returns the shortest style that is unambiguous for a date this far from today. */
+const getDateStyle = (distanceDays: number): DateStyle => {
+  if (distanceDays <= 6) {
+    return 'weekday';
+  }
+  return distanceDays <= 180 ? 'dayMonth' : 'dayMonthYear';
+};
 
 /** Returns a function that describes an instant in a port's time zone, or else in the phone's. */
 export const usePortTime = () => {
@@ -23,10 +32,7 @@ export const usePortTime = () => {
     const distanceDays = Math.abs(
       countDaysBetween(getLocalDate(now, timeZone), date),
     );
-    const day = formatDate(
-      date,
-      distanceDays > MAX_WEEKDAY_DISTANCE_DAYS ? 'dayMonth' : 'weekday',
-    );
+    const day = formatDate(date, getDateStyle(distanceDays));
     const clock = formatTime(instant, timeZone);
     return {
       day,

@@ -1,6 +1,6 @@
 import {pressButton} from '../playwright/app';
 import {expect, test} from '../playwright/fixtures';
-import {openMap} from '../playwright/ships';
+import {openMap, tapMap} from '../playwright/ships';
 
 test('Near me without location permission explains why and offers a map pick', async ({
   page,
@@ -13,6 +13,6 @@ test('Near me without location permission explains why and offers a map pick', a
   await expect(page.getByText('Location is turned off')).toBeVisible();
 
   await pressButton(page, 'Pick a point on the map');
-  await page.mouse.click(8, 400);
+  await tapMap(page, {x: 8, y: 400});
   await expect(page.getByText('Near this point')).toBeVisible();
 });

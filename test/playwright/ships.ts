@@ -26,3 +26,9 @@ export const openShipDetail = async (
   await pressButton(page, new RegExp(`^${name}`));
   await page.getByRole('button', {name: 'Add to My Cruises'}).waitFor();
 };
+
+export const tapMap = (
+  page: Page,
+  position: {x: number; y: number},
+): Promise<void> =>
+  page.getByRole('group', {name: 'Map of cruise ships'}).click({position});

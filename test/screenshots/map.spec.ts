@@ -3,7 +3,7 @@ import type {Page} from '@playwright/test';
 import {getVisibleScreen, pressButton} from '../playwright/app';
 import {captureScreen} from '../playwright/captureScreen';
 import {test} from '../playwright/fixtures';
-import {openMap} from '../playwright/ships';
+import {openMap, tapMap} from '../playwright/ships';
 import {stubFleet} from '../playwright/caribbeanFleet';
 
 const waitForText = (page: Page, text: string | RegExp) =>
@@ -75,7 +75,7 @@ test('near me without permission @main', async ({page, context}) => {
   await captureScreen(page, 'map-location-denied');
   await pressButton(page, 'Pick a point on the map');
   await captureScreen(page, 'map-pick-point');
-  await page.mouse.click(20, 200);
+  await tapMap(page, {x: 20, y: 290});
   await waitForText(page, 'Near this point');
   await captureScreen(page, 'map-near-point');
 });

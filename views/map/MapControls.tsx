@@ -15,6 +15,8 @@ import {radii, SCREEN_MARGIN} from '../../theme/theme';
 import {createThemedStyles, useTheme} from '../../theme/useTheme';
 import {messages} from './messages';
 
+const FLOATING_SHADOW = '0 4px 14px rgba(7, 19, 31, 0.14)';
+
 type Props = PropsWithChildren<{
   selectedLines: string[];
   arePortsShown: boolean;
@@ -81,7 +83,7 @@ export const MapControls = ({
           onPress={onNearMePress}
         />
       </ScrollView>
-      <View style={styles.notices}>{children}</View>
+      <View style={styles.notice}>{children}</View>
     </View>
   );
 };
@@ -105,9 +107,13 @@ const useStyles = createThemedStyles(({colors}) => ({
     borderRadius: radii.input,
     borderColor: colors.border,
     backgroundColor: colors.surface,
-    boxShadow: '0 4px 14px rgba(7, 19, 31, 0.14)',
+    boxShadow: FLOATING_SHADOW,
   },
   searchText: {fontSize: 16},
   chips: {paddingHorizontal: SCREEN_MARGIN, gap: 8},
-  notices: {marginHorizontal: SCREEN_MARGIN, gap: 6, pointerEvents: 'box-none'},
+  notice: {
+    marginHorizontal: SCREEN_MARGIN,
+    borderRadius: radii.input,
+    boxShadow: FLOATING_SHADOW,
+  },
 }));

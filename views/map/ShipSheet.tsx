@@ -17,9 +17,12 @@ import {ShipSections} from '../ship-detail/ShipSections';
 import {MapSheet} from './MapSheet';
 import {ShipSheetHeader} from './ShipSheetHeader';
 
-/** At the default text size; the sheet then measures its content. */
-export const SHIP_PREVIEW_HEIGHT = 178;
+// Sizes at the default text size; the sheet then measures its content.
 const HANDLE_HEIGHT = 21;
+const INITIAL_HEADER_SIZE = {width: 0, height: 54};
+const INITIAL_PREVIEW_SIZE = {width: 0, height: 124};
+export const SHIP_PREVIEW_HEIGHT =
+  HANDLE_HEIGHT + INITIAL_HEADER_SIZE.height + INITIAL_PREVIEW_SIZE.height;
 
 /** The fraction of the way up at which the preview becomes Ship Detail. */
 const EXPANSION_THRESHOLD = 0.2;
@@ -32,10 +35,10 @@ export const ShipSheet = ({ship, refreshError, onClose}: Props) => {
   const insets = useSafeAreaInsets();
   const sheetRef = useRef<BottomSheet>(null);
   const [isExpanded, setIsExpanded] = useState(false);
-  const [previewSize, onPreviewLayout] = useLayoutSize({
-    width: 0,
-    height: SHIP_PREVIEW_HEIGHT,
-  });
+  const [headerSize, onHeaderLayout] = useLayoutSize(INITIAL_HEADER_SIZE);
+  const [previewSize, onPreviewLayout] = useLayoutSize(INITIAL_PREVIEW_SIZE);
+  const collapsedHeight =
+    HANDLE_HEIGHT + headerSize.height + previewSize.height + insets.bottom;
 
   const animatedIndex = useSharedValue(-1);
   useAnimatedReaction(
@@ -54,33 +57,31 @@ export const ShipSheet = ({ship, refreshError, onClose}: Props) => {
   const goBack = () => (isExpanded ? snapTo(false) : onClose());
   useBackInterceptor(true, goBack);
 
-  const header = (
-    <ShipSheetHeader ship={ship} isExpanded={isExpanded} onBack={goBack} />
-  );
+  // The header and the preview stay mounted, since a drag may have started on them.
   return (
     <MapSheet
       ref={sheetRef}
       animatedIndex={animatedIndex}
-      collapsedHeight={HANDLE_HEIGHT + previewSize.height + insets.bottom}
+      collapsedHeight={collapsedHeight}
       onClose={onClose}>
-      {isExpanded ? (
-        <>
-          {header}
-          <BottomSheetScrollView
-            style={styles.scrollView}
-            contentContainerStyle={styles.sections}>
+      <View onLayout={event => !isExpanded && onHeaderLayout(event)}>
+        <ShipSheetHeader ship={ship} isExpanded={isExpanded} onBack={goBack} />
+      </View>
+      <BottomSheetScrollView style={isExpanded && styles.expanded}>
+        <View
+          style={[styles.preview, isExpanded && styles.hidden]}
+          onLayout={onPreviewLayout}>
+          <ShipPreview ship={ship} onExpand={() => snapTo(true)} />
+        </View>
+        {isExpanded && (
+          <View style={styles.sections}>
             <ShipSections ship={ship} refreshError={refreshError} />
-          </BottomSheetScrollView>
-          <View style={[styles.footer, {marginBottom: insets.bottom}]}>
-            <AddToCruisesButton shipId={ship.id} />
           </View>
-        </>
-      ) : (
-        <View onLayout={onPreviewLayout}>
-          {header}
-          <View style={styles.preview}>
-            <ShipPreview ship={ship} onExpand={() => snapTo(true)} />
-          </View>
+        )}
+      </BottomSheetScrollView>
+      {isExpanded && (
+        <View style={[styles.footer, {marginBottom: insets.bottom}]}>
+          <AddToCruisesButton shipId={ship.id} />
         </View>
       )}
     </MapSheet>
@@ -89,7 +90,8 @@ export const ShipSheet = ({ship, refreshError, onClose}: Props) => {
 
 const useStyles = createThemedStyles(({colors}) => ({
   preview: {paddingHorizontal: SCREEN_MARGIN, paddingBottom: 14, gap: 13},
-  scrollView: {
+  hidden: {display: 'none'},
+  expanded: {
     borderTopWidth: 1,
     borderBottomWidth: 1,
     borderColor: colors.border,

@@ -1,4 +1,5 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import Share from 'lucide-react-native/icons/share';
 import X from 'lucide-react-native/icons/x';
 import {useIntl} from 'react-intl';
 import {StyleSheet, View} from 'react-native';
@@ -7,6 +8,7 @@ import type {Ship} from '../../api/generated';
 import {FavouriteStar} from '../../components/favourites/FavouriteStar';
 import {IconButton} from '../../components/IconButton';
 import {commonMessages} from '../../components/messages';
+import {useShareShipButton} from '../../components/sharing/useShareShipButton';
 import {ShipIcon} from '../../components/ships/ShipIcon';
 import {formatLineAndAge} from '../../components/ships/shipText';
 import {Text} from '../../components/Text';
@@ -19,6 +21,7 @@ type Props = {ship: Ship; isExpanded: boolean; onBack: () => void};
 export const ShipSheetHeader = ({ship, isExpanded, onBack}: Props) => {
   const intl = useIntl();
   const now = useNow();
+  const shareButton = useShareShipButton(ship);
   return (
     <View style={styles.header}>
       <ShipIcon ship={ship} />
@@ -32,6 +35,15 @@ export const ShipSheetHeader = ({ship, isExpanded, onBack}: Props) => {
           </Text>
         )}
       </View>
+      {isExpanded && (
+        <IconButton
+          icon={Share}
+          size={22}
+          color="textMuted"
+          label={shareButton.label}
+          onPress={shareButton.onPress}
+        />
+      )}
       <FavouriteStar kind="ship" refId={ship.id} name={ship.name} />
       <IconButton
         icon={isExpanded ? ChevronDown : X}

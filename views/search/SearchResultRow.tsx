@@ -32,8 +32,10 @@ export const SearchResultRow = ({ship, query, onPress}: Props) => {
     <ShipRow
       ship={ship}
       title={<HighlightedName name={ship.name} query={query} />}
-      subtitle={staleness ? `${ship.line}\n${staleness}` : ship.line}
-      trailing={ship.updatedAt !== null && <ShipStatusPill ship={ship} />}
+      subtitle={
+        staleness && ship.updatedAt ? `${ship.line}\n${staleness}` : ship.line
+      }
+      trailing={<ShipStatusPill ship={ship} />}
       onPress={onPress}
     />
   );

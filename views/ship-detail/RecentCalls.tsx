@@ -1,3 +1,4 @@
+import {isSameYear} from 'date-fns/isSameYear';
 import ArrowDownLeft from 'lucide-react-native/icons/arrow-down-left';
 import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right';
 import {useIntl} from 'react-intl';
@@ -11,6 +12,7 @@ import {useNavigation} from '../../components/navigation/useNavigation';
 import {Section} from '../../components/Section';
 import {SkeletonList} from '../../components/Skeleton';
 import {Text} from '../../components/Text';
+import {useNow} from '../../components/useNow';
 import {useTimeFormatter} from '../../components/useUnits';
 import {formatDate, getLocalDate} from '../../helpers/dateFormat';
 import {messages} from './messages';
@@ -26,7 +28,12 @@ const CallRow = ({
   const {formatMessage} = useIntl();
   const {openScreen} = useNavigation();
   const formatTime = useTimeFormatter();
-  const date = formatDate(getLocalDate(time, portTimeZone), 'weekdayDayMonth');
+  const localDate = getLocalDate(time, portTimeZone);
+  const isThisYear = isSameYear(time, useNow());
+  const date = formatDate(
+    localDate,
+    isThisYear ? 'weekdayDayMonth' : 'dayMonthYear',
+  );
   return (
     <ListRow
       leading={
