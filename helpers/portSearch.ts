@@ -17,8 +17,16 @@ export interface PortIndexEntry<Port extends SearchablePort> {
   fullText: string;
 }
 
-const normalizePortText = (text: string): string =>
-  ` ${normalizeText(text)}`.replace(/ sainte?\b/g, ' st');
+const SAINT_PATTERN = / (st|saint) /g;
+
+/** "St" and "Saint" are one word, so a name with either is indexed under both. */
+const indexName = (name: string): string => {
+  const text = ` ${normalizeText(name)}`;
+  const respelledText = text.replace(SAINT_PATTERN, word =>
+    word === ' st ' ? ' saint ' : ' st ',
+  );
+  return respelledText === text ? text : `${text} |${respelledText}`;
+};
 
 const compareTexts = (first: string, second: string): number =>
   first < second ? -1 : Number(first > second);
@@ -29,10 +37,8 @@ export const createPortIndex = <Port extends SearchablePort>(
 ): PortIndexEntry<Port>[] =>
   ports
     .map(port => {
-      const namesText = [port.name, ...port.aliases]
-        .map(normalizePortText)
-        .join(' |');
-      const otherText = normalizePortText(`${port.country} ${port.id}`);
+      const namesText = [port.name, ...port.aliases].map(indexName).join(' |');
+      const otherText = indexName(`${port.country} ${port.id}`);
       return {port, namesText, fullText: `${namesText} |${otherText}`};
     })
     .sort(
@@ -67,15 +73,12 @@ export const searchPorts = <Port extends SearchablePort>(
   index: readonly PortIndexEntry<Port>[],
   query: string,
 ): Port[] => {
-  const phrase = normalizePortText(query);
-  const fragment = phrase.trim();
+  const fragment = normalizeText(query);
+  const phrase = ` ${fragment}`;
   if (fragment === '') {
     return index.map(entry => entry.port);
   }
-  // "sain" is on its way to "saint", which the index spells "st".
-  const wordStarts = fragment
-    .split(' ')
-    .map(word => (word === 'sain' ? ' st' : ` ${word}`));
+  const wordStarts = fragment.split(' ').map(word => ` ${word}`);
   const nameMatches: Port[] = [];
   const wordMatches: Port[] = [];
   const fragmentMatches: Port[] = [];

@@ -1,7 +1,7 @@
 import {createMessages} from '../../i18n/createMessages';
 
 export const portMessages = createMessages('portList', {
-  noMatchesBody: 'Check the spelling, or try the country’s name.',
+  noMatchesBody: 'Check the spelling, or try a country.',
   noMatchesTitle: 'No ports match “{query}”',
   searchPlaceholder: 'Search ports or countries',
 });

@@ -58,7 +58,7 @@ def encode_clip() -> None:
         "-f mpegts"
     )
     subprocess.run(
-        ["ffmpeg", *arguments.split(), CLIP_DIRECTORY / "segment.m2ts"],
+        ["ffmpeg", *arguments.split(), CLIP_DIRECTORY / "segment.mpegts"],
         input=b"".join(frame.tobytes() for frame in frames),
         check=True,
     )

@@ -53,7 +53,7 @@ def get_live_playlist() -> Response:
 
 @router.get("/segments/{number}.ts")
 def get_segment(number: int) -> FileResponse:
-    return FileResponse(CLIP_DIRECTORY / "segment.m2ts", media_type="video/mp2t")
+    return FileResponse(CLIP_DIRECTORY / "segment.mpegts", media_type="video/mp2t")
 
 
 @router.get("/broken.m3u8")

@@ -6,6 +6,7 @@ import {
   pressButton,
 } from '../playwright/app';
 import {captureScreen} from '../playwright/captureScreen';
+import {openCruiseEditor} from '../playwright/cruises';
 import {expect, test} from '../playwright/fixtures';
 import {openPort} from '../playwright/ports';
 import {
@@ -32,6 +33,12 @@ const openPorts = async (page: Page) => {
   await launchApp(page);
   await openTab(page, 'Ports');
 };
+
+const openBusiestPort = (page: Page) =>
+  getVisibleScreen(page)
+    .getByText(/\d in port/)
+    .first()
+    .click();
 
 test('ports @main', async ({page}) => {
   await openPorts(page);
@@ -69,10 +76,19 @@ test('ports, error', async ({page}) => {
   await captureScreen(page, 'ports-error');
 });
 
-test('port detail @main', async ({page}) => {
+test('port picker', async ({page}) => {
   await launchApp(page);
-  await openPort(page, 'Miami');
-  await waitForText(page, 'Cruise pier');
+  await openCruiseEditor(page);
+  await pressButton(page, /^Embark port,/);
+  await page.getByRole('searchbox').fill('san');
+  await waitForText(page, 'San Juan');
+  await captureScreen(page, 'port-picker');
+});
+
+test('port detail @main', async ({page}) => {
+  await openPorts(page);
+  await openBusiestPort(page);
+  await waitForText(page, 'Recent calls');
   await captureScreen(page, 'port-detail');
   await scrollToText(page, 'Next 48 hours');
   await captureScreen(page, 'port-detail-expected');
@@ -124,10 +140,7 @@ test('port detail, offline', async ({page, context}) => {
   await openPorts(page);
   await waitForText(page, /\d in port/);
   await context.setOffline(true);
-  await getVisibleScreen(page)
-    .getByText(/\d in port/)
-    .first()
-    .click();
+  await openBusiestPort(page);
   await waitForText(page, 'Webcams couldn’t be loaded.');
   await captureScreen(page, 'port-detail-offline');
   await scrollToText(page, 'Next 48 hours');
@@ -167,6 +180,7 @@ for (const [kind, title] of [
     await openPort(page, 'Cozumel');
     await pressButton(page, `${title} webcam`);
     await expect(page.getByLabel('Connecting to the camera')).toBeHidden();
+    await expect(page.getByText('Camera offline')).toBeHidden();
     await captureScreen(page, `webcam-${kind}`);
   });
 }
