@@ -1,7 +1,16 @@
 import type {Page} from '@playwright/test';
-import {getVisibleScreen, launchApp, openTab, pressButton} from '../playwright/app';
+import {
+  getVisibleScreen,
+  launchApp,
+  openTab,
+  pressButton,
+} from '../playwright/app';
 import {captureScreen} from '../playwright/captureScreen';
-import {addCruise, getCruiseDates, type CruiseInput} from '../playwright/cruises';
+import {
+  addCruise,
+  getCruiseDates,
+  type CruiseInput,
+} from '../playwright/cruises';
 import {test} from '../playwright/fixtures';
 import {addPhotos} from '../playwright/photos';
 
@@ -57,7 +66,9 @@ test('after the cruise @main', async ({page}) => {
   await captureScreen(page, 'photo-viewer');
 });
 
-test('a past cruise without a track, and the statistics @main', async ({page}) => {
+test('a past cruise without a track, and the statistics @main', async ({
+  page,
+}) => {
   await openNewCruise(page, [-400, 7], {
     shipName: 'Iona',
     embarkPort: 'Southampton',
