@@ -79,7 +79,7 @@ test('the app embeds the widget extension', () => {
 
 test('the app and both widgets name the same App Group and snapshot key', () => {
   for (const path of listFiles('native/widgetStore.ts', '*/WidgetSnapshot.*')) {
-    assertContainsAll(findCaptures(readText(path), /= ['"](.+)['"]/g), [
+    assertContainsAll(findCaptures(readText(path), /\s= ['"](.+)['"]/g), [
       APP_GROUP,
       'widgetSnapshot',
     ]);

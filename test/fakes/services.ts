@@ -1,4 +1,3 @@
-import {View} from 'react-native';
 import {createRecordingPushSender} from '../../dev/recordingPushSender';
 import type {Navigator} from '../../services/navigator';
 import type {Services} from '../../services/services';
@@ -36,7 +35,7 @@ export const createFakeServices = (
       }),
     },
     dialogs: createFakeDialogs(),
-    Gradient: View,
+    Gradient: () => null,
     haptics: {playImpact: () => {}},
     location: createFakeLocation(),
     map: createFakeMap(),
