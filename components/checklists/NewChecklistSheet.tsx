@@ -22,8 +22,8 @@ interface Props {
   onClose: () => void;
 }
 
-/** Creates a list from a template and opens it. */
-export const NewChecklistSheet = ({cruiseId, onClose}: Props) => {
+// Rendered inside the sheet: state kept outside its portal would reach the input one commit late.
+const NewChecklistForm = ({cruiseId, onClose}: Props) => {
   const {formatMessage} = useIntl();
   const dispatch = useAppDispatch();
   const {openScreen} = useNavigation();
@@ -55,35 +55,39 @@ export const NewChecklistSheet = ({cruiseId, onClose}: Props) => {
     }));
 
   return (
-    <Sheet
-      title={formatMessage(checklistMessages.newChecklist)}
-      onClose={onClose}>
-      {/* The sheet renders its children in a portal, so the provider must be one of them. */}
-      <FormikProvider value={form}>
-        <View
-          role="radiogroup"
-          aria-label={formatMessage(checklistMessages.template)}>
-          <ListCard>
-            {TEMPLATE_NAMES.map(template => (
-              <TemplateOption
-                key={template}
-                template={template}
-                isSelected={template === form.values.template}
-                onSelect={() => selectTemplate(template)}
-              />
-            ))}
-          </ListCard>
-        </View>
-        <SheetTextField
-          name="title"
-          label={formatMessage(checklistMessages.name)}
-        />
-        <Button
-          label={formatMessage(checklistMessages.create)}
-          disabled={form.isSubmitting}
-          onPress={form.submitForm}
-        />
-      </FormikProvider>
-    </Sheet>
+    <FormikProvider value={form}>
+      <View
+        role="radiogroup"
+        aria-label={formatMessage(checklistMessages.template)}>
+        <ListCard>
+          {TEMPLATE_NAMES.map(template => (
+            <TemplateOption
+              key={template}
+              template={template}
+              isSelected={template === form.values.template}
+              onSelect={() => selectTemplate(template)}
+            />
+          ))}
+        </ListCard>
+      </View>
+      <SheetTextField
+        name="title"
+        label={formatMessage(checklistMessages.name)}
+      />
+      <Button
+        label={formatMessage(checklistMessages.create)}
+        disabled={form.isSubmitting}
+        onPress={form.submitForm}
+      />
+    </FormikProvider>
   );
 };
+
+/** Creates a list from a template and opens it. */
+export const NewChecklistSheet = (props: Props) => (
+  <Sheet
+    title={useIntl().formatMessage(checklistMessages.newChecklist)}
+    onClose={props.onClose}>
+    <NewChecklistForm {...props} />
+  </Sheet>
+);

@@ -71,7 +71,7 @@ export const DeleteCruiseButton = ({cruise}: {cruise: Cruise}) => {
 
   return (
     <Button
-      variant="tinted"
+      variant="plain"
       color="danger"
       icon={Trash}
       label={formatMessage(messages.deleteCruise)}
