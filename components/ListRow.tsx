@@ -86,6 +86,6 @@ const styles = StyleSheet.create({
     columnGap: 10,
     rowGap: 4,
   },
-  texts: {flexGrow: 1, flexBasis: '55%'},
+  texts: {flexGrow: 1, flexBasis: '62%'},
   control: {paddingRight: 4},
 });
