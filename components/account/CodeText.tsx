@@ -3,8 +3,8 @@ import {radii} from '../../theme/theme';
 import {createThemedStyles} from '../../theme/useTheme';
 import {Text} from '../Text';
 
-/** Splits after every third group, so that a recovery code takes two even lines. */
-const breakLines = (code: string) => code.replace(/(\w+-\w+-\w+)-/g, '$1\n');
+/** Splits after every second group, so that a recovery code's lines fit a small phone. */
+const breakLines = (code: string) => code.replace(/(\w+-\w+)-/g, '$1\n');
 
 /** Shows a code for copying by eye. Screen readers spell it out. */
 export const CodeText = ({code}: {code: string}) => {

@@ -1,5 +1,5 @@
 import GripVertical from 'lucide-react-native/icons/grip-vertical';
-import {useContext, useState, type PropsWithChildren} from 'react';
+import {useContext, type PropsWithChildren} from 'react';
 import {useIntl} from 'react-intl';
 import {
   AccessibilityInfo,
@@ -28,7 +28,6 @@ interface Props extends PropsWithChildren {
 export const SortableRow = ({name, removeLabel, onRemove, children}: Props) => {
   const styles = useStyles();
   const {formatMessage} = useIntl();
-  const [isSwiping, setIsSwiping] = useState(false);
   const controls = useContext(RowControlsContext);
   if (!controls) {
     throw new Error('SortableRow was rendered outside a SortableList.');
@@ -73,13 +72,9 @@ export const SortableRow = ({name, removeLabel, onRemove, children}: Props) => {
           rightThreshold={REMOVAL_SWIPE_DISTANCE}
           overshootRight={false}
           renderRightActions={renderRemovalPanel}
-          onSwipeableOpenStartDrag={() => setIsSwiping(true)}
-          onSwipeableClose={() => setIsSwiping(false)}
           onSwipeableOpen={() => onRemove()}
           childrenContainerStyle={styles.row}>
-          <View style={[styles.content, isSwiping && styles.inert]}>
-            {children}
-          </View>
+          <View style={styles.content}>{children}</View>
           <IconButton
             icon={GripVertical}
             label={formatMessage(messages.handle, {name})}
@@ -107,7 +102,6 @@ const useStyles = createThemedStyles(({colors}) => ({
     backgroundColor: colors.surface,
   },
   content: {flex: 1},
-  inert: {pointerEvents: 'none'},
   removalPanel: {
     flex: 1,
     paddingHorizontal: 18,

@@ -3,6 +3,7 @@ import {startApp} from '../../app/startApp';
 import {createPreviewNavigator} from './navigation/navigator';
 import {PhoneFrame} from './navigation/PhoneFrame';
 import {createPreviewServices} from './services';
+import './swipeClicks';
 import './textInputState';
 
 const {navigator, layout} = createPreviewNavigator();

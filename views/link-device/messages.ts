@@ -10,12 +10,12 @@ export const messages = createMessages('linkDevice', {
   getNewCode: 'Get a new code',
   codeTitle: 'Your link code',
   codeBody:
-    'On your other device, open More, then Link another device, and choose Enter a code.',
+    'On your other device, open More › Link another device and choose “Enter a code”.',
   timeLeft: 'Works once. Expires in {time}.',
   expiredTitle: 'That code has expired',
   expiredBody: 'A link code works for 10 minutes.',
   instructions:
-    'On your other device, open More, then Link another device, and get a link code.',
+    'On your other device, open More › Link another device and get a link code.',
   field: 'Link code',
   submit: 'Link this device',
   linked: 'This device is now linked',
