@@ -3,12 +3,12 @@
 from datetime import UTC, datetime
 
 from anyascii import anyascii
-from pyais.constants import NavigationStatus, ShipType
+from pyais.constants import ShipType
 
 from dev.ais_simulator.fleet import SimulatedShip
 from dev.ais_simulator.passage import Motion
 from dev.ais_simulator.timetable import Leg
-from dev.nmea import encode_position, encode_voyage
+from dev.nmea import encode_voyage, pack_position
 
 MAX_TEXT_LENGTH = 20
 CODE_STYLES = ("{id}", "{country} {location}", "{origin_id} > {id}")
@@ -16,19 +16,8 @@ NAME_STYLES = ("{name}", "{name}, {country}")
 
 
 def encode_motion(ship: SimulatedShip, motion: Motion, time: int) -> bytes:
-    status = NavigationStatus.UnderWayUsingEngine if motion.speed_kn else NavigationStatus.Moored
     heading_deg = round(motion.heading_deg) % 360
-    return encode_position(
-        ship.mmsi,
-        motion.lat,
-        motion.lon,
-        time,
-        status=status,
-        speed=round(motion.speed_kn, 1),
-        course=heading_deg,
-        heading=heading_deg,
-        second=time % 60,
-    )
+    return pack_position(ship.mmsi, motion.lat, motion.lon, time, motion.speed_kn, heading_deg)
 
 
 def encode_leg(ship: SimulatedShip, leg: Leg, time: int) -> bytes:

@@ -1,5 +1,6 @@
 """A ship's endless repetition of one itinerary, as a function of wall-clock time."""
 
+from calendar import timegm
 from dataclasses import dataclass
 from datetime import date, datetime, time, timedelta
 from functools import lru_cache
@@ -14,6 +15,7 @@ from wakeline.catalog.ships import ShipRecord
 from wakeline.geo import compute_distance_km
 
 EPOCH = date(2026, 1, 1)
+EPOCH_UNIX_TIME = timegm(EPOCH.timetuple())
 DAY_S = 86_400
 LARGE_SHIP_TONNAGE = 40_000
 LARGE_SHIP_SPEED_KN = 20
@@ -61,7 +63,7 @@ class Timetable:
 
     def find_leg(self, unix_time: int) -> Leg:
         """Return the leg that is in progress at `unix_time`."""
-        days = (unix_time - _convert_to_unix_time(0, time(), "UTC")) / DAY_S - self._start_days[0]
+        days = (unix_time - EPOCH_UNIX_TIME) / DAY_S - self._start_days[0]
         number = int(days / self._cycle_days * len(self._paths))
         while unix_time < self._get_leg(number).starts_at:
             number -= 1

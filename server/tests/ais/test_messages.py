@@ -2,7 +2,7 @@ from datetime import UTC, datetime
 
 import pytest
 
-from dev.nmea import encode_message, encode_position, encode_voyage
+from dev.nmea import encode_message, encode_position, encode_voyage, pack_position
 from tests.ais.reading import read_chunks, read_report
 from tests.ships.scenario import IMO, MMSI, START
 from wakeline.ais.eta import resolve_eta
@@ -19,6 +19,12 @@ def test_position_report_is_decoded(message_type):
         MMSI, -33.5, -70.25, type=message_type, speed=12.5, course=140.5, heading=139, status=8
     )
     assert read_report(line) == PositionReport(MMSI, START, -33.5, -70.25, 12.5, 140.5, 139, 8)
+
+
+def test_simulator_encoder_agrees_with_pyais():
+    packed = pack_position(MMSI, -33.85, -70.5, START, 12.3, 275)
+    encoded = encode_position(MMSI, -33.85, -70.5, START, speed=12.3, course=275, heading=275)
+    assert read_report(packed) == read_report(encoded)
 
 
 def test_long_range_report_is_decoded():

@@ -4,6 +4,8 @@ import string
 from binascii import a2b_base64, b2a_base64
 from dataclasses import dataclass
 
+import bitstruct.c
+
 from wakeline.ais.eta import resolve_eta
 
 VOYAGE_TYPE = 5
@@ -17,7 +19,12 @@ PAYLOAD_ALPHABET = bytes([*range(48, 88), *range(96, 120)])
 BASE64_ALPHABET = (string.ascii_uppercase + string.ascii_lowercase + string.digits + "+/").encode()
 PAYLOAD_TO_BASE64 = bytes.maketrans(PAYLOAD_ALPHABET, BASE64_ALPHABET)
 BASE64_TO_TEXT = bytes.maketrans(BASE64_ALPHABET, bytes([*range(64, 96), *range(32, 64)]))
-TEXT_BIT_COUNT = 120
+
+# Field widths in bits: `u` is unsigned, `s` signed, `r` raw bytes and `p` skipped. The decoding
+# functions name the fields.
+POSITION_LAYOUT = bitstruct.c.compile("p8 u30 u4 p8 u10 p1 s28 s27 u12 u9")
+LONG_RANGE_LAYOUT = bitstruct.c.compile("p8 u30 p2 u4 s18 s17 u6 u9")
+VOYAGE_LAYOUT = bitstruct.c.compile("p8 u30 p2 u30 p42 r120 p8 u9 u9 p16 u4 u5 u5 u6 p8 r120")
 
 
 class TruncatedPayloadError(ValueError):
@@ -54,28 +61,6 @@ class VoyageReport:
 Report = PositionReport | VoyageReport
 
 
-class BitFields:
-    """The bits of a payload, addressed from the most significant."""
-
-    def __init__(self, payload: bytes) -> None:
-        padded = payload.translate(PAYLOAD_TO_BASE64) + b"A" * (-len(payload) % 4)
-        self._value = int.from_bytes(a2b_base64(padded))
-        self._bit_count = len(padded) * 6
-
-    def read_unsigned(self, start: int, width: int) -> int:
-        return self._value >> (self._bit_count - start - width) & ((1 << width) - 1)
-
-    def read_signed(self, start: int, width: int) -> int:
-        value = self.read_unsigned(start, width)
-        return value - (1 << width) if value >> (width - 1) else value
-
-    def read_text(self, start: int) -> str:
-        """Return 20 six-bit characters, up to the first `@`, which is the padding character."""
-        packed = self.read_unsigned(start, TEXT_BIT_COUNT).to_bytes(TEXT_BIT_COUNT // 8)
-        text = b2a_base64(packed, newline=False).translate(BASE64_TO_TEXT).decode()
-        return text.partition("@")[0].strip()
-
-
 def decode_report(payload: bytes, fill_bit_count: int, time: int) -> Report | None:
     """Return the report in `payload`, or None for a message type that is not tracked."""
     message_type = PAYLOAD_ALPHABET.index(payload[0])
@@ -85,57 +70,56 @@ def decode_report(payload: bytes, fill_bit_count: int, time: int) -> Report | No
     bit_count = len(payload) * 6 - fill_bit_count
     if bit_count < min_bit_count:
         raise TruncatedPayloadError(f"type {message_type} has {bit_count} of {min_bit_count} bits")
+    data = a2b_base64(payload.translate(PAYLOAD_TO_BASE64) + b"A" * (-len(payload) % 4))
     if message_type == VOYAGE_TYPE:
-        return _decode_voyage(BitFields(payload.ljust(71, b"0")), time)
+        return _decode_voyage(data, time)
     if message_type == LONG_RANGE_TYPE:
-        return _decode_long_range_position(BitFields(payload), time)
-    return _decode_position(BitFields(payload), time)
+        return _decode_long_range_position(data, time)
+    return _decode_position(data, time)
 
 
-def _decode_position(fields: BitFields, time: int) -> PositionReport:
-    speed = fields.read_unsigned(50, 10)
-    course = fields.read_unsigned(116, 12)
-    heading = fields.read_unsigned(128, 9)
+def _decode_position(data: bytes, time: int) -> PositionReport:
+    mmsi, navigation_status, speed, lon, lat, course, heading = POSITION_LAYOUT.unpack(data)
+    speed_kn = speed / 10 if speed < 1023 else None
+    course_deg = course / 10 if course < 3600 else None
+    heading_deg = heading if heading < 360 else None
     return PositionReport(
-        mmsi=fields.read_unsigned(8, 30),
-        time=time,
-        lat=fields.read_signed(89, 27) / 600_000,
-        lon=fields.read_signed(61, 28) / 600_000,
-        speed_kn=speed / 10 if speed < 1023 else None,
-        course_deg=course / 10 if course < 3600 else None,
-        heading_deg=heading if heading < 360 else None,
-        navigation_status=fields.read_unsigned(38, 4),
+        mmsi,
+        time,
+        lat / 600_000,
+        lon / 600_000,
+        speed_kn,
+        course_deg,
+        heading_deg,
+        navigation_status,
     )
 
 
-def _decode_long_range_position(fields: BitFields, time: int) -> PositionReport:
-    speed = fields.read_unsigned(79, 6)
-    course = fields.read_unsigned(85, 9)
+def _decode_long_range_position(data: bytes, time: int) -> PositionReport:
+    mmsi, navigation_status, lon, lat, speed, course = LONG_RANGE_LAYOUT.unpack(data)
+    speed_kn = float(speed) if speed < 63 else None
+    course_deg = float(course) if course < 360 else None
     return PositionReport(
-        mmsi=fields.read_unsigned(8, 30),
-        time=time,
-        lat=fields.read_signed(62, 17) / 600,
-        lon=fields.read_signed(44, 18) / 600,
-        speed_kn=float(speed) if speed < 63 else None,
-        course_deg=float(course) if course < 360 else None,
-        heading_deg=None,
-        navigation_status=fields.read_unsigned(40, 4),
+        mmsi, time, lat / 600, lon / 600, speed_kn, course_deg, None, navigation_status
     )
 
 
-def _decode_voyage(fields: BitFields, time: int) -> VoyageReport:
+def _decode_voyage(data: bytes, time: int) -> VoyageReport:
+    mmsi, imo, name, to_bow_m, to_stern_m, month, day, hour, minute, destination = (
+        VOYAGE_LAYOUT.unpack(data)
+    )
     return VoyageReport(
-        mmsi=fields.read_unsigned(8, 30),
+        mmsi=mmsi,
         time=time,
-        imo=fields.read_unsigned(40, 30),
-        name=fields.read_text(112),
-        length_m=fields.read_unsigned(240, 9) + fields.read_unsigned(249, 9),
-        destination=fields.read_text(302) or None,
-        eta=resolve_eta(
-            month=fields.read_unsigned(274, 4),
-            day=fields.read_unsigned(278, 5),
-            hour=fields.read_unsigned(283, 5),
-            minute=fields.read_unsigned(288, 6),
-            received_at=time,
-        ),
+        imo=imo,
+        name=_decode_text(name),
+        length_m=to_bow_m + to_stern_m,
+        destination=_decode_text(destination) or None,
+        eta=resolve_eta(month, day, hour, minute, received_at=time),
     )
+
+
+def _decode_text(packed: bytes) -> str:
+    """Return the six-bit characters up to the first `@`, which is the padding character."""
+    text = b2a_base64(packed, newline=False).translate(BASE64_TO_TEXT).decode()
+    return text.partition("@")[0].strip()

@@ -60,14 +60,10 @@ class ShipTracker:
         speed_kn = _estimate_speed_kn(report, previous)
         self._update_stop(report, speed_kn, locator)
         port_id = get_current_port_id(self.state.stop, speed_kn)
+        heading_deg = _select_heading_deg(report, previous)
+        status = derive_status(speed_kn, report.navigation_status, port_id is not None)
         self.state.fix = Fix(
-            time=report.time,
-            lat=report.lat,
-            lon=report.lon,
-            speed_kn=report.speed_kn,
-            heading_deg=_select_heading_deg(report, previous),
-            status=derive_status(speed_kn, report.navigation_status, port_id is not None),
-            port_id=port_id,
+            report.time, report.lat, report.lon, report.speed_kn, heading_deg, status, port_id
         )
         self._changes.states[self.state.ship_id] = self.state
         self._record_track_point(self._downsampler.add_fix(self.state.fix))
