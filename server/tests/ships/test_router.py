@@ -102,6 +102,16 @@ def test_track_defaults_to_48_hours_before_the_newest_fix(client, ingest):
     assert fetch_track_times(client) == [f"2023-07-{day}T00:00:00Z" for day in (11, 12, 13)]
 
 
+def test_cached_track_gains_the_next_fix(client, ingest):
+    parameters = {"to": "2023-07-11T00:00:00Z"}
+    ingest(encode_fix(START))
+    fetch_track_times(client, **parameters)
+
+    ingest(encode_fix(START + 1))
+
+    assert fetch_track_times(client, **parameters)[-1] == "2023-07-10T00:00:01Z"
+
+
 def test_track_is_limited_to_the_requested_range(client, ingest):
     ingest(*(encode_fix(START + day * DAY, 100 + day) for day in range(4)))
     parameters = {"from": "2023-07-10T12:00:00Z", "to": "2023-07-11T04:00:00-08:00"}

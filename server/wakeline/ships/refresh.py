@@ -16,6 +16,7 @@ from wakeline.database import open_session
 from wakeline.redis_client import build_redis_key, create_async_redis
 from wakeline.ships.fleet import Fleet, FleetUpdate
 from wakeline.ships.models import FleetRevisionRow, ShipRow
+from wakeline.ships.response_cache import ShipResponseCache
 from wakeline.ships.revisions import FLEET_CHANNEL
 from wakeline.ships.watchers import WatcherRegistry
 
@@ -92,7 +93,7 @@ async def provide_fleet(app: FastAPI) -> AsyncIterator[dict[str, Any]]:
             "fleet": fleet,
             "fleet_refresher": refresher,
             "ship_watchers": watchers,
-            "ship_calls_cache": {},
+            "ship_response_cache": ShipResponseCache(),
         }
     finally:
         for task in tasks:

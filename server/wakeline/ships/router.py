@@ -1,14 +1,12 @@
-"""The ships API. Everything but the track is served from this process's memory."""
+"""The ships API. Requests are served from this process's memory."""
 
 from datetime import UTC, datetime, timedelta
 from typing import Annotated
 
 from fastapi import APIRouter, HTTPException, Path, Query, Request, Response
-from fastapi.concurrency import run_in_threadpool
 from pydantic import AwareDatetime, Field
 from pydantic_core import to_json
 
-from wakeline.api.prepared_json import PreparedJson
 from wakeline.database import open_session
 from wakeline.port_calls.schemas import PortCall
 from wakeline.port_calls.service import load_ship_calls
@@ -17,6 +15,7 @@ from wakeline.ships.changes import Cursor, build_changes
 from wakeline.ships.fleet import FleetEntry, join_entries
 from wakeline.ships.live import watch_ships
 from wakeline.ships.refresh import get_fleet, provide_fleet
+from wakeline.ships.response_cache import get_response_cache
 from wakeline.ships.schemas import Ship, ShipChanges, Track
 from wakeline.ships.search import search_names
 from wakeline.ships.service import load_track
@@ -98,36 +97,40 @@ async def get_ship(request: Request, ship_id: ShipId) -> Response:
 async def list_ship_calls(request: Request, ship_id: ShipId) -> Response:
     """The arrivals and departures of the last ten stays, newest first."""
     revision = get_fleet_entry(request, ship_id).row.details_revision
-    cache: dict[str, tuple[int, PreparedJson]] = request.state.ship_calls_cache
-    if ship_id not in cache or cache[ship_id][0] != revision:
-        cache[ship_id] = revision, await run_in_threadpool(_prepare_ship_calls, ship_id)
-    return cache[ship_id][1].build_response(request)
+    body = await get_response_cache(request).get_json(revision, _load_calls, ship_id)
+    return body.build_response(request)
 
 
-@router.get("/{shipId}/track")
-def get_ship_track(
+@router.get("/{shipId}/track", response_model=Track)
+async def get_ship_track(
     request: Request,
     ship_id: ShipId,
     start: Annotated[TrackTime | None, Query(alias="from")] = None,
     end: Annotated[TrackTime | None, Query(alias="to")] = None,
-) -> Track:
+) -> Response:
     """At most 31 days. `to` defaults to the newest fix, and `from` to 48 hours before `to`."""
-    newest_fix_time = get_fleet_entry(request, ship_id).ship.updated_at
+    row = get_fleet_entry(request, ship_id).row
     if start and end and start > end:
         raise HTTPException(422, "from must not be later than to")
-    end = end or newest_fix_time
+    end = end or row.updated_at
     if end is None:
-        return Track(points=[])
+        return build_json_response(to_json(Track(points=[])))
     start = start or end - DEFAULT_TRACK_SPAN
     if end - start > MAX_TRACK_SPAN:
         raise HTTPException(422, f"from must be within {MAX_TRACK_SPAN.days} days of to")
-    with open_session() as session:
-        return Track(points=load_track(session, ship_id, start, end))
+    cache = get_response_cache(request)
+    body = await cache.get_json(row.revision, _load_track, ship_id, start, end)
+    return body.build_response(request)
 
 
 router.add_api_websocket_route("/live", watch_ships)
 
 
-def _prepare_ship_calls(ship_id: str) -> PreparedJson:
+def _load_calls(ship_id: str) -> list[PortCall]:
     with open_session() as session:
-        return PreparedJson(to_json(load_ship_calls(session, ship_id)))
+        return load_ship_calls(session, ship_id)
+
+
+def _load_track(ship_id: str, start: datetime, end: datetime) -> Track:
+    with open_session() as session:
+        return Track(points=load_track(session, ship_id, start, end))

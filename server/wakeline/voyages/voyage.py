@@ -16,6 +16,8 @@ from wakeline.voyages.stops import CruiseStays, compute_day_bounds
 # A straight line over a longer leg may cut a corner that the ship sailed around.
 MAX_OBSERVED_LEG_NM = 100
 MIN_VOYAGE_NM = 1
+# About 11 m.
+ROUTE_DECIMALS = 4
 
 
 def build_voyage(
@@ -23,12 +25,13 @@ def build_voyage(
 ) -> Voyage:
     """`track` is oldest first, and may reach into the cruises before and after."""
     points = _clip_track(stays, track, depart_date, return_date) if track else []
-    coordinates = [(round(point.lat, 4), round(point.lon, 4)) for point in points]
+    coordinates = [(point.lat, point.lon) for point in points]
     legs_nm = [compute_distance_nm(*start, *end) for start, end in pairwise(coordinates)]
     has_sailed = sum(legs_nm) >= MIN_VOYAGE_NM
     is_whole = stays.embarkation and stays.final and max(legs_nm, default=0) <= MAX_OBSERVED_LEG_NM
+    route = simplify_route(coordinates) if has_sailed else []
     return Voyage(
-        route=simplify_route(coordinates) if has_sailed else [],
+        route=[(round(lat, ROUTE_DECIMALS), round(lon, ROUTE_DECIMALS)) for lat, lon in route],
         distance_nm=round(sum(legs_nm)) if has_sailed else None,
         has_gaps=not is_whole,
         stops=stays.build_stops(),
