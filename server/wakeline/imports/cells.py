@@ -4,6 +4,7 @@ import re
 import unicodedata
 from decimal import Decimal
 
+from wakeline.imo import is_valid_imo
 from wakeline.imports.csv_reader import Row
 from wakeline.imports.errors import RowError
 
@@ -21,7 +22,6 @@ _COORDINATE = re.compile(
 )
 _EXPONENT_FORM = re.compile(r"[-+]?[0-9](\.[0-9]{1,17})?E[-+]?[01]?[0-9]", re.IGNORECASE)
 _CONTROL_CHARACTER = re.compile(r"[\x00-\x1f\x7f-\x9f]")
-_IMO_WEIGHTS = (7, 6, 5, 4, 3, 2)
 
 
 def get_optional_cell(row: Row, name: str) -> str | None:
@@ -71,11 +71,9 @@ def parse_optional_imo(row: Row, name: str) -> str | None:
     number = parse_optional_integer(digits, name, 1_000_000, 9_999_999)
     if number is None:
         return None
-    imo = str(number)
-    checksum = sum(int(digit) * weight for digit, weight in zip(imo, _IMO_WEIGHTS, strict=False))
-    if checksum % 10 != number % 10:
-        raise RowError(f"{name} {imo} has a wrong IMO check digit")
-    return imo
+    if not is_valid_imo(number):
+        raise RowError(f"{name} {number} has a wrong IMO check digit")
+    return str(number)
 
 
 def _normalize_number(text: str) -> str:

@@ -2,6 +2,7 @@
 
 from wakeline.ais.messages import PositionReport, VoyageReport
 from wakeline.geo import compute_distance_nm
+from wakeline.imo import is_valid_imo
 from wakeline.ships.state import Fix
 from wakeline.text import normalize_text
 
@@ -32,12 +33,6 @@ def is_other_vessel(report: VoyageReport, ship_id: str, ship_name: str) -> bool:
     """Return whether the sender has another identity, as opposed to a mistyped IMO number."""
     return (
         report.imo not in (0, int(ship_id))
-        and _has_valid_check_digit(report.imo)
+        and is_valid_imo(report.imo)
         and normalize_text(report.name) != normalize_text(ship_name)
     )
-
-
-def _has_valid_check_digit(imo: int) -> bool:
-    *digits, check_digit = map(int, str(imo))
-    weighted_sum = sum(digit * (7 - index) for index, digit in enumerate(digits))
-    return len(digits) == 6 and weighted_sum % 10 == check_digit
