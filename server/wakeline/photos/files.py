@@ -1,5 +1,7 @@
 """Photo files: PHOTO_DIRECTORY/accounts/<account id>/<photo id>.jpg. Sync holds their records."""
 
+import asyncio
+import os
 import shutil
 from contextlib import suppress
 from pathlib import Path
@@ -40,6 +42,9 @@ async def write_incoming_file(content: bytes) -> Path:
     path = get_incoming_directory() / uuid4().hex
     async with aiofiles.open(path, "wb") as file:
         await file.write(content)
+        await file.flush()
+        # After the response, the phone does not upload the photo again.
+        await asyncio.to_thread(os.fsync, file.fileno())
     return path
 
 
