@@ -17,6 +17,7 @@ from dev.environment import create_temporary_environment
 from dev.prerequisites import check_services, create_missing_database, set_default_addresses
 from dev.processes import LOOPBACK_HOST, find_free_port, is_port_open, run_module, wait_until
 from wakeline.database import open_session
+from wakeline.ingest.storage import save_ship_catalog
 from wakeline.migrate import upgrade_database
 from wakeline.ships.service import get_newest_fix_time
 
@@ -42,6 +43,7 @@ class ProcessGroup(ExitStack):
     def __init__(self) -> None:
         super().__init__()
         self.processes: list[Popen[bytes]] = []
+        self.ports: list[int] = []
 
     def start_module(self, *arguments: str) -> None:
         self.processes.append(self.enter_context(run_module(*arguments)))
@@ -50,7 +52,10 @@ class ProcessGroup(ExitStack):
         if is_port_open(port):
             sys.exit(f"Port {port} is in use. Stop the process that listens on it.")
         self.start_module(*arguments, "--port", str(port))
-        wait_until(lambda: self.check_running() and is_port_open(port))
+        self.ports.append(port)
+
+    def wait_until_listening(self) -> None:
+        wait_until(lambda: self.check_running() and all(map(is_port_open, self.ports)))
 
     def check_running(self) -> bool:
         """Exit if any process has ended."""
@@ -119,13 +124,14 @@ def run_stack(
         settings = start_stand_ins(group, data_directory, upstreams_port, has_simulator)
         os.environ.update({name: os.environ.get(name) or value for name, value in settings.items()})
 
-        run_to_completion("wakeline", "catalog", "load")
+        group.start_module("wakeline", "worker")
+        group.start_module("wakeline", "beat")
+        save_ship_catalog()
         run_to_completion("dev.seed", "--upstreams-url", f"http://{LOOPBACK_HOST}:{upstreams_port}")
         if os.environ.get("AIS_FEED_URL"):
             group.start_module("wakeline", "ingest")
-        group.start_module("wakeline", "worker")
-        group.start_module("wakeline", "beat")
         group.start_server("wakeline", "api", port=api_port)
+        group.wait_until_listening()
         if has_simulator:
             wait_until(
                 lambda: group.check_running() and has_current_positions(), HISTORY_TIMEOUT_SECONDS

@@ -16,7 +16,6 @@ from wakeline.ingest.commands import (
     run_ingest,
 )
 from wakeline.logs import configure_logging
-from wakeline.settings import ApiSettings, get_settings
 
 logger = logging.getLogger(__name__)
 
@@ -48,6 +47,8 @@ def run_api(
 ) -> None:
     """Serve the HTTP and WebSocket API."""
     import uvicorn
+
+    from wakeline.settings import ApiSettings, get_settings
 
     # Validated here, so that a bad setting is reported once and without a traceback.
     get_settings()

@@ -1,13 +1,13 @@
 """Reading of a recorded NMEA log, plain or gzip."""
 
 import gzip
+import sys
 import zlib
 from collections.abc import Iterator
 from io import BufferedIOBase
 from pathlib import Path
 
-from rich.console import Console
-from rich.progress import Progress
+import typer
 
 from wakeline.ais.sentences import ChecksumError, MalformedLineError, parse_sentence
 
@@ -21,20 +21,22 @@ class LogFileError(Exception):
 
 def read_log_chunks(path: Path) -> Iterator[bytes]:
     """Yield the log's bytes, ending with a line feed. A terminal is shown a progress bar."""
-    console = Console(stderr=True)
-    progress = Progress(console=console, transient=True, disable=not console.is_terminal)
     chunk = bytearray()
     try:
+        size = path.stat().st_size
+        progress = typer.progressbar(
+            length=size, label="Reading the log", file=sys.stderr, hidden=not sys.stderr.isatty()
+        )
         with path.open("rb") as file, progress:
-            task_id = progress.add_task("Reading the log", total=path.stat().st_size or None)
             is_gzip = file.peek().startswith(GZIP_MAGIC)
             stream: BufferedIOBase = gzip.GzipFile(fileobj=file) if is_gzip else file
             while part := stream.read1(CHUNK_BYTES):
                 if len(chunk) >= CHUNK_BYTES:
                     yield bytes(chunk)
                     chunk.clear()
-                    progress.update(task_id, completed=file.tell() if file.seekable() else 0)
+                    progress.update(file.tell() - progress.pos if file.seekable() else 0)
                 chunk += part
+            progress.update(size - progress.pos)
     except (OSError, EOFError, zlib.error) as error:
         yield bytes(chunk)
         raise LogFileError(f"Cannot read {path} to its end: {error}") from error

@@ -7,6 +7,8 @@ from wakeline.catalog.countries import COUNTRY_NAMES
 from wakeline.catalog.files import read_catalog_rows
 from wakeline.catalog.regions import Region
 
+MAX_PORT_NAME_LENGTH = 100
+
 
 @dataclass(frozen=True, slots=True)
 class Terminal:

@@ -2,13 +2,12 @@
 
 from functools import cache
 
-from wakeline.catalog.ports import PortRecord
+from wakeline.catalog.ports import MAX_PORT_NAME_LENGTH, PortRecord
 from wakeline.imports.cells import parse_text
 from wakeline.imports.csv_reader import Row
 from wakeline.imports.errors import ImportFileError, RowError
 from wakeline.imports.jobs import ImportJob
 from wakeline.ports.destinations import DestinationResolver
-from wakeline.ports.models import MAX_PORT_NAME_LENGTH
 from wakeline.ports.service import PortDirectory
 from wakeline.text import normalize_text
 

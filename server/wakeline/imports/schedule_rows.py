@@ -6,7 +6,7 @@ from dataclasses import dataclass
 from datetime import UTC, datetime, timedelta
 from zoneinfo import ZoneInfo
 
-from wakeline.catalog.ports import PortRecord
+from wakeline.catalog.ports import MAX_PORT_NAME_LENGTH, PortRecord
 from wakeline.imports.cells import get_optional_cell, parse_optional_imo
 from wakeline.imports.columns import Column
 from wakeline.imports.csv_reader import Row
@@ -14,7 +14,6 @@ from wakeline.imports.errors import ImportFileError, RowError
 from wakeline.imports.jobs import ImportJob
 from wakeline.imports.port_lookup import PortLookup
 from wakeline.imports.times import parse_clock, parse_date, split_date_and_clock
-from wakeline.ports.models import MAX_PORT_NAME_LENGTH
 from wakeline.text import normalize_text
 
 COLUMNS = (

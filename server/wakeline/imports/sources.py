@@ -3,8 +3,6 @@
 import time
 from pathlib import Path
 
-import httpx
-
 from wakeline.imports.errors import ImportFileError
 
 MAX_FILE_BYTES = 32 * 1024 * 1024
@@ -34,6 +32,9 @@ def _download_url(url: str) -> bytes:
 
     Messages omit `url`, whose query may hold a key.
     """
+    # Imported here because it adds a tenth to the start-up time of an import from a path.
+    import httpx
+
     deadline = time.monotonic() + DOWNLOAD_TIMEOUT_SECONDS
     content = bytearray()
     try:

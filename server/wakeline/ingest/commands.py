@@ -11,7 +11,8 @@ from typing import TYPE_CHECKING, Annotated
 
 import typer
 
-from wakeline.settings import FeedSettings
+from wakeline.ais.log_file import LogFileError, read_log_chunks
+from wakeline.imports.errors import ImportFileError
 from wakeline.unix_time import convert_to_datetime
 
 if TYPE_CHECKING:
@@ -35,11 +36,11 @@ def run_ingest(
 ) -> None:
     """Store ship positions, tracks and port calls from AIS_FEED_URL or a log."""
     from wakeline.ais.feed import read_feed_chunks
-    from wakeline.ais.log_file import read_log_chunks
     from wakeline.ingest.runner import ingest_feed, ingest_log
+    from wakeline.settings import FeedSettings
 
     if file:
-        with _exit_on_error():
+        with _exit_on_file_error(), _exit_on_database_error():
             typer.echo(ingest_log(read_log_chunks(file)).format_summary(), err=True)
         return
 
@@ -48,7 +49,7 @@ def run_ingest(
     for signal_number in (signal.SIGINT, signal.SIGTERM):
         signal.signal(signal_number, lambda *_: shutdown.set())
     chunks = read_feed_chunks(settings.feed_address, settings.ais_silence_timeout_seconds, shutdown)
-    with _exit_on_error():
+    with _exit_on_database_error():
         ingest_feed(chunks, shutdown)
 
 
@@ -56,7 +57,7 @@ def load_catalog() -> None:
     """Add the packaged ships to the database, or update them. `ingest` also does this."""
     from wakeline.ingest.storage import save_ship_catalog
 
-    with _exit_on_error():
+    with _exit_on_database_error():
         save_ship_catalog()
 
 
@@ -88,7 +89,7 @@ def inspect_destinations(
     from wakeline.ingest.destination_sample import read_destination_samples
     from wakeline.ports.destinations import DestinationResolver
 
-    with _exit_on_error():
+    with _exit_on_file_error():
         samples = read_destination_samples(file)
         resolver = DestinationResolver(_read_ports(ports))
     for row in samples.skipped_rows:
@@ -102,19 +103,21 @@ def inspect_destinations(
 
 def _read_ports(ports_file: Path | None) -> list["PortRecord"]:
     from wakeline.catalog.ports import load_port_catalog
+
+    if ports_file is None:
+        return load_port_catalog()
+
     from wakeline.ports.merge import merge_ports
     from wakeline.ports.world_port_index import read_world_port_index
 
-    imported_ports = read_world_port_index(ports_file) if ports_file else []
-    return merge_ports(load_port_catalog(), imported_ports)
+    return merge_ports(load_port_catalog(), read_world_port_index(ports_file))
 
 
 def _inspect_log(log: Path, ports_file: Path | None) -> "LogInspection":
-    from wakeline.ais.log_file import read_log_chunks
     from wakeline.catalog.ships import load_ship_catalog
     from wakeline.ingest.inspection import LogInspection
 
-    with _exit_on_error():
+    with _exit_on_file_error():
         inspection = LogInspection(load_ship_catalog(), _read_ports(ports_file))
         inspection.process_log(read_log_chunks(log))
     typer.echo(inspection.counts.format_summary(), err=True)
@@ -122,18 +125,22 @@ def _inspect_log(log: Path, ports_file: Path | None) -> "LogInspection":
 
 
 @contextmanager
-def _exit_on_error() -> Iterator[None]:
-    """Report a bad file, or a database that is unreachable or not migrated, in one line."""
-    from sqlalchemy.exc import DBAPIError
-
-    from wakeline.ais.log_file import LogFileError
-    from wakeline.imports.errors import ImportFileError
-
+def _exit_on_file_error() -> Iterator[None]:
+    """Report a bad file in one line."""
     try:
         yield
     except (ImportFileError, LogFileError) as error:
         typer.echo(str(error), err=True)
         raise typer.Exit(1) from None
+
+
+@contextmanager
+def _exit_on_database_error() -> Iterator[None]:
+    """Report a database that is unreachable or not migrated in one line."""
+    from sqlalchemy.exc import DBAPIError
+
+    try:
+        yield
     except DBAPIError as error:
         typer.echo(f"MySQL: {error.orig}. Check DATABASE_URL, and run `migrate`.", err=True)
         raise typer.Exit(1) from None

@@ -5,10 +5,10 @@ from datetime import datetime
 from sqlalchemy import JSON, String
 from sqlalchemy.orm import Mapped, mapped_column
 
+from wakeline.catalog.ports import MAX_PORT_NAME_LENGTH
 from wakeline.database import Base
 
 MAX_PORT_ID_LENGTH = 40
-MAX_PORT_NAME_LENGTH = 100
 
 
 class ImportedPort(Base):

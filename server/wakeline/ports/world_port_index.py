@@ -6,7 +6,7 @@ from dataclasses import dataclass, replace
 from pathlib import Path
 
 from wakeline.catalog.countries import COUNTRY_NAMES
-from wakeline.catalog.ports import PortRecord
+from wakeline.catalog.ports import MAX_PORT_NAME_LENGTH, PortRecord
 from wakeline.imports.cells import (
     get_optional_cell,
     parse_coordinate,
@@ -19,7 +19,6 @@ from wakeline.imports.errors import RowError
 from wakeline.imports.sources import read_source
 from wakeline.ports.country_codes import find_country_code
 from wakeline.ports.directory_entries import DirectoryEntry, build_port_records
-from wakeline.ports.models import MAX_PORT_NAME_LENGTH
 
 MAX_ALIAS_COUNT = 10
 

@@ -5,8 +5,9 @@ from datetime import datetime
 from sqlalchemy import String
 from sqlalchemy.orm import Mapped, mapped_column
 
+from wakeline.catalog.ports import MAX_PORT_NAME_LENGTH
 from wakeline.database import Base
-from wakeline.ports.models import MAX_PORT_ID_LENGTH, MAX_PORT_NAME_LENGTH
+from wakeline.ports.models import MAX_PORT_ID_LENGTH
 
 
 class ScheduledCall(Base):
