@@ -34,7 +34,7 @@ def wait_until(condition: Callable[[], object], timeout_seconds: float = 60) -> 
 
 @contextmanager
 def run_module(
-    *arguments: str, output: IO[bytes] | None = None, **variables: str
+    *arguments: str, output: IO[bytes] | int | None = None, **variables: str
 ) -> Iterator[subprocess.Popen[bytes]]:
     """Run `python -m ARGUMENTS` with extra environment variables, and kill it afterwards."""
     with subprocess.Popen(
