@@ -39,6 +39,15 @@ test('a name that starts with the query comes before one that contains it', () =
   expect(searchIds('mal')).toEqual(['ESAGP', 'WPI-1', 'VICHA']);
 });
 
+test('a name comes before the alias of a busier port', () => {
+  const ports = [
+    createPort({name: 'Cozumel', aliases: ['San Miguel'], cruiseTier: 3}),
+    createPort({name: 'Santos', cruiseTier: 1}),
+  ];
+
+  expect(searchPorts(createPortIndex(ports), 'san')[0]?.name).toBe('Santos');
+});
+
 test('a blank query lists every port', () => {
   expect(searchIds('  ')).toHaveLength(index.length);
 });

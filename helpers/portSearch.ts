@@ -65,9 +65,9 @@ export const sortByShipCount = <Port extends SearchablePort>(
 };
 
 /**
- * Returns the ports that match `query`, in three groups, each in index order:
- * cruise ports by name, then any port by the starts of its words, then names
- * that only contain the query.
+ * Returns the ports that match `query`, in four groups, each in index order:
+ * cruise ports by the start of their name, cruise ports by a later word or an
+ * alias, any port by the starts of its words, and names that contain the query.
  */
 export const searchPorts = <Port extends SearchablePort>(
   index: readonly PortIndexEntry<Port>[],
@@ -79,11 +79,14 @@ export const searchPorts = <Port extends SearchablePort>(
     return index.map(entry => entry.port);
   }
   const wordStarts = fragment.split(' ').map(word => ` ${word}`);
+  const prefixMatches: Port[] = [];
   const nameMatches: Port[] = [];
   const wordMatches: Port[] = [];
   const fragmentMatches: Port[] = [];
   for (const {port, namesText, fullText} of index) {
-    if (port.cruiseTier > 0 && namesText.includes(phrase)) {
+    if (port.cruiseTier > 0 && namesText.startsWith(phrase)) {
+      prefixMatches.push(port);
+    } else if (port.cruiseTier > 0 && namesText.includes(phrase)) {
       nameMatches.push(port);
     } else if (wordStarts.every(wordStart => fullText.includes(wordStart))) {
       wordMatches.push(port);
@@ -91,5 +94,5 @@ export const searchPorts = <Port extends SearchablePort>(
       fragmentMatches.push(port);
     }
   }
-  return [...nameMatches, ...wordMatches, ...fragmentMatches];
+  return [...prefixMatches, ...nameMatches, ...wordMatches, ...fragmentMatches];
 };

@@ -47,4 +47,6 @@ export const CallRow = ({shipId, shipName, subtitle, when}: Props) => {
   );
 };
 
-const styles = StyleSheet.create({when: {alignItems: 'flex-end'}});
+const styles = StyleSheet.create({
+  when: {marginLeft: 'auto', alignItems: 'flex-end'},
+});

@@ -41,7 +41,7 @@ export const PortSummary = ({port, dockedShips}: Props) => {
       />
       <View style={styles.details}>
         <View style={styles.row}>
-          <Text role="heading" variant="cardTitle" style={styles.start}>
+          <Text role="heading" variant="cardTitle" style={styles.name}>
             {name === country
               ? name
               : formatMessage(messages.nameWithCountry, {name, country})}
@@ -53,12 +53,12 @@ export const PortSummary = ({port, dockedShips}: Props) => {
           </Text>
         </View>
         <View style={styles.row}>
-          <Text variant="caption" color="textMuted" style={styles.start}>
+          <Text variant="caption" color="textMuted" style={styles.caption}>
             {UN_LOCODE_PATTERN.test(port.id)
               ? `${coordinates} · ${port.id}`
               : coordinates}
           </Text>
-          <Text variant="caption" color="textMuted" style={styles.end}>
+          <Text variant="caption" color="textMuted" style={styles.caption}>
             {zone}
           </Text>
         </View>
@@ -83,9 +83,10 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'baseline',
+    justifyContent: 'space-between',
     columnGap: 12,
   },
-  start: {flexGrow: 1, flexBasis: '60%'},
-  end: {flexShrink: 1},
+  name: {flexGrow: 1, flexBasis: '60%'},
+  caption: {flexShrink: 1},
   terminals: {marginTop: 10, flexDirection: 'row', flexWrap: 'wrap', gap: 6},
 });
