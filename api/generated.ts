@@ -1,6 +1,22 @@
 import {baseApi as api} from './baseApi';
 const injectedRtkApi = api.injectEndpoints({
   endpoints: build => ({
+    listPorts: build.query<ListPortsApiResponse, ListPortsApiArg>({
+      query: () => ({url: `/ports`}),
+    }),
+    getPortCalls: build.query<GetPortCallsApiResponse, GetPortCallsApiArg>({
+      query: queryArg => ({
+        url: `/ports/${encodeURIComponent(String(queryArg.portId))}/calls`,
+      }),
+    }),
+    listPortWebcams: build.query<
+      ListPortWebcamsApiResponse,
+      ListPortWebcamsApiArg
+    >({
+      query: queryArg => ({
+        url: `/ports/${encodeURIComponent(String(queryArg.portId))}/webcams`,
+      }),
+    }),
     listShips: build.query<ListShipsApiResponse, ListShipsApiArg>({
       query: queryArg => ({
         url: `/ships`,
@@ -45,22 +61,6 @@ const injectedRtkApi = api.injectEndpoints({
           from: queryArg['from'],
           to: queryArg.to,
         },
-      }),
-    }),
-    listPorts: build.query<ListPortsApiResponse, ListPortsApiArg>({
-      query: () => ({url: `/ports`}),
-    }),
-    getPortCalls: build.query<GetPortCallsApiResponse, GetPortCallsApiArg>({
-      query: queryArg => ({
-        url: `/ports/${encodeURIComponent(String(queryArg.portId))}/calls`,
-      }),
-    }),
-    listPortWebcams: build.query<
-      ListPortWebcamsApiResponse,
-      ListPortWebcamsApiArg
-    >({
-      query: queryArg => ({
-        url: `/ports/${encodeURIComponent(String(queryArg.portId))}/webcams`,
       }),
     }),
     getWeather: build.query<GetWeatherApiResponse, GetWeatherApiArg>({
@@ -178,6 +178,18 @@ const injectedRtkApi = api.injectEndpoints({
   overrideExisting: false,
 });
 export {injectedRtkApi as api};
+export type ListPortsApiResponse = /** status 200 Successful Response */ Port[];
+export type ListPortsApiArg = void;
+export type GetPortCallsApiResponse =
+  /** status 200 Successful Response */ PortCalls;
+export type GetPortCallsApiArg = {
+  portId: string;
+};
+export type ListPortWebcamsApiResponse =
+  /** status 200 Successful Response */ Webcam[];
+export type ListPortWebcamsApiArg = {
+  portId: string;
+};
 export type ListShipsApiResponse = /** status 200 Successful Response */ Ship[];
 export type ListShipsApiArg = {
   /** west,south,east,north in degrees; west exceeds east across the antimeridian */
@@ -211,18 +223,6 @@ export type GetShipTrackApiArg = {
   shipId: string;
   from?: string | null;
   to?: string | null;
-};
-export type ListPortsApiResponse = /** status 200 Successful Response */ Port[];
-export type ListPortsApiArg = void;
-export type GetPortCallsApiResponse =
-  /** status 200 Successful Response */ PortCalls;
-export type GetPortCallsApiArg = {
-  portId: string;
-};
-export type ListPortWebcamsApiResponse =
-  /** status 200 Successful Response */ Webcam[];
-export type ListPortWebcamsApiArg = {
-  portId: string;
 };
 export type GetWeatherApiResponse =
   /** status 200 Successful Response */ Weather;
@@ -294,65 +294,6 @@ export type RecordUsageEventsApiArg = {
 };
 export type GetHealthApiResponse = /** status 200 Successful Response */ Health;
 export type GetHealthApiArg = void;
-export type ShipStatus = 'underway' | 'docked' | 'anchored' | 'unknown';
-export type Ship = {
-  /** The IMO number. */
-  id: string;
-  mmsi: string | null;
-  name: string;
-  line: string;
-  lat: number | null;
-  lon: number | null;
-  speedKn: number | null;
-  headingDeg: number | null;
-  /** The port's name, else the crew's text. */
-  destination: string | null;
-  destinationPortId: string | null;
-  eta: string | null;
-  status: ShipStatus;
-  updatedAt: string | null;
-  /** The port that the ship is in now. */
-  portId: string | null;
-  buildYear: number | null;
-  grossTonnage: number | null;
-  passengerCapacity: number | null;
-};
-export type ShipChanges = {
-  /** The `since` of the next request. */
-  cursor: string;
-  /** Whether `ships` is the whole catalog. */
-  isComplete: boolean;
-  ships: Ship[];
-  /** Ships that only moved: id, lat, lon, speedKn, headingDeg, Unix seconds. */
-  positions: [string, number, number, number | null, number | null, number][];
-};
-export type ValidationError = {
-  loc: (string | number)[];
-  msg: string;
-  type: string;
-  input?: any;
-  ctx?: object;
-};
-export type HttpValidationError = {
-  detail?: ValidationError[] | string;
-};
-export type PortCall = {
-  portId: string;
-  portName: string;
-  portTimeZone: string;
-  shipId: string;
-  kind: 'arrival' | 'departure';
-  time: string;
-  actual: boolean;
-};
-export type TrackPoint = {
-  lat: number;
-  lon: number;
-  time: string;
-};
-export type Track = {
-  points: TrackPoint[];
-};
 export type Region =
   | 'caribbean'
   | 'bahamas-bermuda'
@@ -418,6 +359,16 @@ export type PortCalls = {
   /** Actual calls, newest first. */
   recent: PortEvent[];
 };
+export type ValidationError = {
+  loc: (string | number)[];
+  msg: string;
+  type: string;
+  input?: any;
+  ctx?: object;
+};
+export type HttpValidationError = {
+  detail?: ValidationError[] | string;
+};
 export type WebcamKind = 'hls' | 'image' | 'page';
 export type Webcam = {
   id: string;
@@ -427,6 +378,55 @@ export type Webcam = {
   kind: WebcamKind;
   /** Seconds between reloads of an `image` webcam. */
   refreshSec: number;
+};
+export type ShipStatus = 'underway' | 'docked' | 'anchored' | 'unknown';
+export type Ship = {
+  /** The IMO number. */
+  id: string;
+  mmsi: string | null;
+  name: string;
+  line: string;
+  lat: number | null;
+  lon: number | null;
+  speedKn: number | null;
+  headingDeg: number | null;
+  /** The port's name, else the crew's text. */
+  destination: string | null;
+  destinationPortId: string | null;
+  eta: string | null;
+  status: ShipStatus;
+  updatedAt: string | null;
+  /** The port that the ship is in now. */
+  portId: string | null;
+  buildYear: number | null;
+  grossTonnage: number | null;
+  passengerCapacity: number | null;
+};
+export type ShipChanges = {
+  /** The `since` of the next request. */
+  cursor: string;
+  /** Whether `ships` is the whole catalog. */
+  isComplete: boolean;
+  ships: Ship[];
+  /** Ships that only moved: id, lat, lon, speedKn, headingDeg, Unix seconds. */
+  positions: [string, number, number, number | null, number | null, number][];
+};
+export type PortCall = {
+  portId: string;
+  portName: string;
+  portTimeZone: string;
+  shipId: string;
+  kind: 'arrival' | 'departure';
+  time: string;
+  actual: boolean;
+};
+export type TrackPoint = {
+  lat: number;
+  lon: number;
+  time: string;
+};
+export type Track = {
+  points: TrackPoint[];
 };
 export type Weather = {
   /** Latitude of the grid cell's centre. */
@@ -644,15 +644,15 @@ export type Health = {
   feedAgeSeconds: number | null;
 };
 export const {
+  useListPortsQuery,
+  useGetPortCallsQuery,
+  useListPortWebcamsQuery,
   useListShipsQuery,
   useListShipChangesQuery,
   useSearchShipsQuery,
   useGetShipQuery,
   useListShipCallsQuery,
   useGetShipTrackQuery,
-  useListPortsQuery,
-  useGetPortCallsQuery,
-  useListPortWebcamsQuery,
   useGetWeatherQuery,
   useSyncRowsMutation,
   useGetVoyageQuery,

@@ -29,8 +29,8 @@ DEFAULT_MAX_BODY_BYTES = 16 * 1024
 
 # Matched in order, so the most requested routers come first.
 ROUTERS = [
-    ships_router,
     ports_router,
+    ships_router,
     weather_router,
     sync_router,
     voyages_router,

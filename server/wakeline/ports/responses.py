@@ -1,5 +1,6 @@
 """Responses of the port routes, with the short-lived caches of one API process."""
 
+from collections.abc import Awaitable, Callable
 from datetime import UTC, datetime
 from functools import lru_cache
 
@@ -17,31 +18,30 @@ from wakeline.schedules.service import load_port_calls
 from wakeline.webcams.schemas import Webcam
 from wakeline.webcams.service import load_port_webcams
 
-PORTS_CACHE_SECONDS = 5
+DIRECTORY_CACHE_SECONDS = 5
 CALLS_CACHE_SECONDS = 2
-CALLS_CACHE_SIZE = 1024
+CACHE_SIZE = 1024
+PORT_LIST = TypeAdapter(list[Port])
+WEBCAM_LIST = TypeAdapter(list[Webcam])
 
 
 class PortResponses:
-    """Concurrent requests for an expired entry share one load."""
-
     def __init__(self) -> None:
-        self.get_ports_json = alru_cache(ttl=PORTS_CACHE_SECONDS)(_get_ports_json)
-        self.get_calls_json = alru_cache(CALLS_CACHE_SIZE, ttl=CALLS_CACHE_SECONDS)(_get_calls_json)
+        self.get_ports_json = _cache_loader(_load_ports_json, DIRECTORY_CACHE_SECONDS)
+        self.get_calls_json = _cache_loader(_load_calls_json, CALLS_CACHE_SECONDS)
+        self.get_webcams_json = _cache_loader(_load_webcams_json, DIRECTORY_CACHE_SECONDS)
 
 
-def load_webcams(port_id: str) -> list[Webcam]:
-    with open_session() as session:
-        _load_directory_with_port(session, port_id)
-        return load_port_webcams(session, port_id)
+def _cache_loader(
+    load_json: Callable[..., PreparedJson], ttl_seconds: float
+) -> Callable[..., Awaitable[PreparedJson]]:
+    """Cache a blocking loader. Concurrent requests for an expired entry share one call."""
 
+    @alru_cache(CACHE_SIZE, ttl=ttl_seconds)
+    async def get_json(*arguments: str) -> PreparedJson:
+        return await run_in_threadpool(load_json, *arguments)
 
-async def _get_ports_json() -> PreparedJson:
-    return await run_in_threadpool(_load_ports_json)
-
-
-async def _get_calls_json(port_id: str) -> PreparedJson:
-    return await run_in_threadpool(_load_calls_json, port_id)
+    return get_json
 
 
 def _load_ports_json() -> PreparedJson:
@@ -51,7 +51,7 @@ def _load_ports_json() -> PreparedJson:
 
 @lru_cache(maxsize=1)
 def _serialize_directory(directory: PortDirectory) -> PreparedJson:
-    return PreparedJson(TypeAdapter(list[Port]).dump_json([*map(build_port, directory.ports)]))
+    return PreparedJson(PORT_LIST.dump_json([*map(build_port, directory.ports)]))
 
 
 def _load_calls_json(port_id: str) -> PreparedJson:
@@ -59,6 +59,12 @@ def _load_calls_json(port_id: str) -> PreparedJson:
         directory = _load_directory_with_port(session, port_id)
         calls = load_port_calls(session, directory, port_id, datetime.now(UTC))
     return PreparedJson(calls.model_dump_json().encode())
+
+
+def _load_webcams_json(port_id: str) -> PreparedJson:
+    with open_session() as session:
+        _load_directory_with_port(session, port_id)
+        return PreparedJson(WEBCAM_LIST.dump_json(load_port_webcams(session, port_id)))
 
 
 def _load_directory_with_port(session: Session, port_id: str) -> PortDirectory:

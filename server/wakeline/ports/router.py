@@ -7,7 +7,7 @@ from typing import Annotated, Any
 from fastapi import APIRouter, FastAPI, Path, Request, Response
 
 from wakeline.ports.models import MAX_PORT_ID_LENGTH
-from wakeline.ports.responses import PortResponses, load_webcams
+from wakeline.ports.responses import PortResponses
 from wakeline.ports.schemas import Port
 from wakeline.schedules.schemas import PortCalls
 from wakeline.webcams.schemas import Webcam
@@ -37,7 +37,8 @@ async def get_port_calls(request: Request, port_id: PortId) -> Response:
     return (await responses.get_calls_json(port_id)).build_response(request)
 
 
-@router.get("/{portId}/webcams")
-def list_port_webcams(port_id: PortId) -> list[Webcam]:
+@router.get("/{portId}/webcams", response_model=list[Webcam])
+async def list_port_webcams(request: Request, port_id: PortId) -> Response:
     """The port's webcams."""
-    return load_webcams(port_id)
+    responses: PortResponses = request.state.port_responses
+    return (await responses.get_webcams_json(port_id)).build_response(request)

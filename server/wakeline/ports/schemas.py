@@ -6,6 +6,9 @@ from wakeline.catalog.ports import PortRecord
 from wakeline.catalog.regions import Region
 from wakeline.schemas import ApiModel
 
+# About 100 m, which is the catalog's precision. Further digits do not compress.
+COORDINATE_DECIMALS = 3
+
 
 class Port(ApiModel):
     id: str = Field(description="The UN/LOCODE, else `X-<SLUG>` or `WPI-<number>`.")
@@ -29,8 +32,8 @@ def build_port(record: PortRecord) -> Port:
         country=record.country,
         country_code=record.country_code,
         region=record.region,
-        lat=record.lat,
-        lon=record.lon,
+        lat=round(record.lat, COORDINATE_DECIMALS),
+        lon=round(record.lon, COORDINATE_DECIMALS),
         time_zone=record.time_zone,
         terminals=[terminal.name for terminal in record.terminals],
         cruise_tier=record.cruise_tier,
