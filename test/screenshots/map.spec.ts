@@ -51,6 +51,12 @@ test('sheet of a stale ship', async ({page}) => {
   await captureScreen(page, 'map-ship-stale');
 });
 
+test('port level', async ({page}) => {
+  await openCaribbeanMap(page);
+  await pressButton(page, /^[3-9] ships/);
+  await captureScreen(page, 'map-port-level');
+});
+
 test('line filter @main', async ({page}) => {
   await openCaribbeanMap(page);
   await pressButton(page, 'All lines');

@@ -5,8 +5,8 @@ import {TILE_SIZE} from '../../helpers/mercator';
 
 /** Above this zoom every ship has its own marker. */
 export const MAX_CLUSTER_ZOOM = 13;
-const CLUSTER_RADIUS_POINTS = 38;
-const BUSIEST_AREA = {zoom: 4, radiusPoints: 130};
+const CLUSTER_RADIUS_POINTS = 24;
+const BUSIEST_AREA = {zoom: 5, radiusPoints: 145};
 const WORLD_BBOX: [number, number, number, number] = [-180, -90, 180, 90];
 
 type LocatedShip = Coordinate & {id: string};

@@ -66,7 +66,7 @@ export const selectVisibleMarkers = <
   });
   const {ships, clusters} = groupShips(shipIndex, {
     bounds,
-    zoom: Math.round(camera.zoom),
+    zoom: Math.floor(camera.zoom),
     maxCount: MAX_SHIP_MARKER_COUNT,
   });
   const obstacles = [

@@ -77,6 +77,13 @@ export const LegSummary = ({
         {destination ? (
           <LegEnd
             {...destination}
+            name={
+              origin
+                ? destination.name
+                : formatMessage(shipMessages.toDestination, {
+                    destination: destination.name,
+                  })
+            }
             caption={getDestinationCaption(destination)}
             align={align}
           />

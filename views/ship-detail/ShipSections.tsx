@@ -47,7 +47,6 @@ export const ShipSections = ({ship, refreshError}: Props) => {
             icon={Radar}
             title={formatMessage(shipMessages.noPosition)}
             body={formatMessage(messages.noPositionBody, {
-              name: ship.name,
               line: ship.line,
             })}
           />

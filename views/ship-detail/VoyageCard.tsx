@@ -20,6 +20,10 @@ import {
   useShipTrack,
 } from '../../components/ships/useShipVoyage';
 
+/** With no port to show, the map zooms out until a coast is likely in view. */
+const OPEN_SEA_ZOOM = 5;
+const COAST_ZOOM = 8;
+
 type Props = {ship: Ship & Coordinate; voyage: ShipVoyage};
 
 const VoyageMap = ({ship, voyage: {leg, calls = []}}: Props) => {
@@ -38,7 +42,7 @@ const VoyageMap = ({ship, voyage: {leg, calls = []}}: Props) => {
       ports={[...ports].filter(port => port !== undefined)}
       track={track}
       plannedRoute={destinationPort && [ship, destinationPort]}
-      maxZoom={7.5}
+      maxZoom={ship.portId || destinationPort ? COAST_ZOOM : OPEN_SEA_ZOOM}
     />
   );
 };

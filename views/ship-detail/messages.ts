@@ -25,7 +25,7 @@ export const messages = createMessages('shipDetail', {
   nauticalMiles: 'nm',
   noDestination: 'No destination reported',
   noPositionBody:
-    '{name} of {line} will appear on the map as soon as it reports a position.',
+    'This {line} ship will appear on the map as soon as it reports one.',
   notFoundBody: 'It may have left service. Search for another ship.',
   notFoundTitle: 'Ship not found',
   progress: 'Voyage progress',
