@@ -7,7 +7,13 @@ import {getShipColorName} from '../../helpers/lineColors';
 import {fitCamera} from '../../helpers/mercator';
 import {createThemedStyles} from '../../theme/useTheme';
 import {useNow} from '../useNow';
-import {layoutPortPins, type MapPort} from './portLabels';
+import {
+  createObstacles,
+  layoutPortPins,
+  type MapPort,
+  PORT_PIN_RADIUS,
+  thinPorts,
+} from './portLabels';
 import {PortMarker} from './PortMarker';
 import {type Route, RouteLines} from './RouteLines';
 import {ShipMarker} from './ShipMarker';
@@ -15,6 +21,7 @@ import {ThemedMap} from './ThemedMap';
 import {useLayoutSize} from './useLayoutSize';
 
 const INSETS = {top: 38, right: 52, bottom: 38, left: 52};
+const MAX_PORT_COUNT = 120;
 const SHIP_RADIUS = 13;
 
 type Props = Route & {
@@ -57,12 +64,12 @@ export const MiniMap = ({
     return null;
   }
 
-  const portPins = layoutPortPins(ports, camera, {
-    obstacles: locatedShips.map(({lat, lon}) => ({
-      lat,
-      lon,
-      radius: SHIP_RADIUS,
-    })),
+  const shownPorts = thinPorts(ports, camera).slice(0, MAX_PORT_COUNT);
+  const portPins = layoutPortPins(shownPorts, camera, {
+    obstacles: [
+      ...createObstacles(locatedShips, SHIP_RADIUS),
+      ...createObstacles(shownPorts, PORT_PIN_RADIUS),
+    ],
     lines: [track, plannedRoute],
   });
   return (
@@ -77,8 +84,8 @@ export const MiniMap = ({
         isInteractive={false}
         accessibilityLabel={accessibilityLabel}>
         <RouteLines track={track} plannedRoute={plannedRoute} />
-        {portPins.map((pin, index) => (
-          <PortMarker key={`${pin.port.id} ${index}`} {...pin} />
+        {portPins.map(pin => (
+          <PortMarker key={pin.port.id} {...pin} />
         ))}
         {locatedShips.map(ship => (
           <ShipMarker

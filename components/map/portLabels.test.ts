@@ -1,5 +1,5 @@
 import {getCoordinateAtOffset} from '../../helpers/mercator';
-import {layoutPortPins} from './portLabels';
+import {layoutPortPins, thinPorts} from './portLabels';
 
 const camera = {center: {lat: 20, lon: -80}, zoom: 6};
 
@@ -55,4 +55,16 @@ test('a label clears a cluster that covers its pin', () => {
     obstacles: [{...port, radius: 17}],
   });
   expect(pin?.labelOffset).toBe(-28);
+});
+
+test('thinning drops a port that an earlier pin covers', () => {
+  const ports = [
+    createPort('Miami', 0, 0),
+    createPort('Bimini', 2, 2),
+    createPort('Nassau', 20, 0),
+  ];
+  expect(thinPorts(ports, camera).map(({name}) => name)).toEqual([
+    'Miami',
+    'Nassau',
+  ]);
 });

@@ -23,6 +23,9 @@ const NEAR_OFFSETS = [-16, 16];
 const FAR_OFFSETS = [-28, 28];
 const LINE_SAMPLE_SPACING = 6;
 
+export const createObstacles = (markers: Coordinate[], radius: number) =>
+  markers.map(({lat, lon}) => ({lat, lon, radius}));
+
 const boxesOverlap = (a: Box, b: Box): boolean =>
   Math.abs(a.x - b.x) < a.halfWidth + b.halfWidth &&
   Math.abs(a.y - b.y) < a.halfHeight + b.halfHeight;
@@ -62,6 +65,25 @@ const sampleLine = (line: readonly Coordinate[], camera: Camera): Box[] => {
         1,
       ),
     );
+  });
+};
+
+/** Keeps the first of the ports whose pins would cover each other. */
+export const thinPorts = <Port extends MapPort>(
+  ports: readonly Port[],
+  camera: Camera,
+): Port[] => {
+  const pins: Box[] = [];
+  return ports.filter(port => {
+    const pin = createSquare(
+      getScreenOffset(camera, port),
+      PORT_PIN_RADIUS / 2,
+    );
+    const isClear = countOverlaps(pin, pins) === 0;
+    if (isClear) {
+      pins.push(pin);
+    }
+    return isClear;
   });
 };
 

@@ -46,7 +46,7 @@ test('dragging the ship sheet down closes it', async ({page}) => {
 });
 
 test('a tap on a cluster zooms in to its ships', async ({page}) => {
-  await pressButton(page, '2 ships. Zoom in');
+  await pressButton(page, '3 ships. Zoom in');
   await expect(
     page.getByRole('button', {name: /^Disney Wish/}),
   ).toBeInViewport();

@@ -3,6 +3,9 @@ import {expect, test, type Page} from '@playwright/test';
 
 const ANIMATION_DURATION_MS = 500;
 
+const waitForMaps = (page: Page) =>
+  expect(page.locator('[role=group][aria-busy=true]')).toHaveCount(0);
+
 const findAccessibilityViolations = async (page: Page): Promise<string[]> => {
   const {violations} = await new AxeBuilder({page})
     // Webcam pages belong to other sites.
@@ -32,6 +35,7 @@ export const captureScreen = async (
   for (const colorScheme of ['dark', 'light'] as const) {
     await page.emulateMedia({colorScheme});
     await page.waitForTimeout(ANIMATION_DURATION_MS);
+    await waitForMaps(page);
     await page.screenshot({
       path: `out/screenshots/${project}/${name}-${colorScheme}.png`,
     });

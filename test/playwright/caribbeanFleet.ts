@@ -39,6 +39,7 @@ const ROWS: Row[] = [
   ['Norwegian Aqua', 'Norwegian', 25.95, -79.88, 60, {...NO_DESTINATION, speedKn: 14.2}],
   ['Disney Wish', 'Disney', 28.41, -80.63, 270, dockAt('USPCV')],
   ['Mardi Gras', 'Carnival', 28.415, -80.62, 90, dockAt('USPCV')],
+  ['Utopia of the Seas', 'Royal Caribbean', 28.408, -80.61, 85, dockAt('USPCV')],
   ['Disney Treasure', 'Disney', 27.1, -78.9, 140],
   ['Carnival Jubilee', 'Carnival', 26.3, -86.6, 205],
   ['Norwegian Escape', 'Norwegian', 27.9, -87.3, 330],

@@ -53,7 +53,7 @@ test('sheet of a stale ship', async ({page}) => {
 
 test('port level', async ({page}) => {
   await openCaribbeanMap(page);
-  await pressButton(page, /^[3-9] ships/);
+  await pressButton(page, /^5 ships/);
   await captureScreen(page, 'map-port-level');
 });
 

@@ -43,14 +43,14 @@ test('300 ships at one point stay clustered at the highest zoom', () => {
 });
 
 test('neighbouring ships form a cluster when zoomed out', () => {
-  expect(selectAround(createShipsAt(0, 0.1), 4)).toMatchObject({
+  expect(selectAround(createShipsAt(0, 0.1, 0.2), 4)).toMatchObject({
     ships: [],
-    clusters: [{shipCount: 2}],
+    clusters: [{shipCount: 3}],
   });
 });
 
 test('neighbouring ships separate when zoomed in', () => {
-  expect(selectAround(createShipsAt(0, 0.1), 10).ships).toHaveLength(2);
+  expect(selectAround(createShipsAt(0, 0.1, 0.2), 10).ships).toHaveLength(3);
 });
 
 test('a view across the antimeridian includes ships on both sides only', () => {

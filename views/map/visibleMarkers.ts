@@ -1,4 +1,5 @@
 import {
+  createObstacles,
   layoutPortPins,
   type MapPort,
   type PortPin,
@@ -47,9 +48,6 @@ const selectPorts = <Port extends RankedPort>(
     )
     .sort((a, b) => b.cruiseTier - a.cruiseTier)
     .slice(0, MAX_PORT_CANDIDATE_COUNT);
-
-const createObstacles = (markers: Coordinate[], radius: number) =>
-  markers.map(({lat, lon}) => ({lat, lon, radius}));
 
 /** Returns the ships, clusters and port pins to mount for one camera position. */
 export const selectVisibleMarkers = <

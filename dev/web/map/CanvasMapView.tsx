@@ -25,6 +25,7 @@ const FILL_STYLE: CSSProperties = {
 
 const useGeography = (zoom: number, onLoad?: () => void) => {
   const [geography, setGeography] = useState<Geography>();
+  const [settledUrl, setSettledUrl] = useState<string>();
   const url = getAtlasUrl(zoom);
   const handleLoad = useEffectEvent((loaded: Geography) => {
     setGeography(loaded);
@@ -32,15 +33,17 @@ const useGeography = (zoom: number, onLoad?: () => void) => {
   });
   useEffect(() => {
     let isCurrent = true;
-    loadGeography(url).then(
-      loaded => isCurrent && handleLoad(loaded),
-      error => console.warn(`Loading ${url} failed: ${error}`),
-    );
+    loadGeography(url)
+      .then(
+        loaded => isCurrent && handleLoad(loaded),
+        error => console.warn(`Loading ${url} failed: ${error}`),
+      )
+      .finally(() => isCurrent && setSettledUrl(url));
     return () => {
       isCurrent = false;
     };
   }, [url]);
-  return geography;
+  return {geography, isLoading: settledUrl !== url};
 };
 
 const SizedMap = ({size, ...props}: MapViewProps & {size: Size}) => {
@@ -49,7 +52,7 @@ const SizedMap = ({size, ...props}: MapViewProps & {size: Size}) => {
   const canvasRef = useRef<HTMLCanvasElement>(null);
   const camera = useZoomBehavior(containerRef, size, props);
   const viewport = useMemo(() => ({camera, size}), [camera, size]);
-  const geography = useGeography(camera.zoom, onTilesLoad);
+  const {geography, isLoading} = useGeography(camera.zoom, onTilesLoad);
 
   useLayoutEffect(() => {
     if (canvasRef.current && geography) {
@@ -76,7 +79,7 @@ const SizedMap = ({size, ...props}: MapViewProps & {size: Size}) => {
       ref={containerRef}
       role="group"
       aria-label={accessibilityLabel}
-      aria-busy={!geography}
+      aria-busy={isLoading}
       style={style}>
       <canvas ref={canvasRef} style={FILL_STYLE} onClick={handleClick} />
       <ViewportContext value={viewport}>{children}</ViewportContext>
