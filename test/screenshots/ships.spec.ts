@@ -1,5 +1,6 @@
-import {getVisibleScreen, pressButton} from '../playwright/app';
+import {getVisibleScreen, launchApp, pressButton} from '../playwright/app';
 import {captureScreen} from '../playwright/captureScreen';
+import {openCruiseEditor} from '../playwright/cruises';
 import {test} from '../playwright/fixtures';
 import {openSearch, openShipDetail, searchShips} from '../playwright/ships';
 import {stubFleet} from '../playwright/caribbeanFleet';
@@ -33,6 +34,14 @@ test('search before the first load', async ({page}) => {
   await captureScreen(page, 'search-loading');
   await page.getByRole('button', {name: 'Retry'}).waitFor();
   await captureScreen(page, 'search-error');
+});
+
+test('ship picker', async ({page}) => {
+  await launchApp(page);
+  await openCruiseEditor(page);
+  await pressButton(page, 'Find a ship');
+  await searchShips(page, 'Norwegian');
+  await captureScreen(page, 'ship-picker');
 });
 
 test('ship detail @main', async ({page}) => {

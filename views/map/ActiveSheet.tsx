@@ -1,4 +1,5 @@
 import type {Ship} from '../../api/generated';
+import {hasPosition} from '../../helpers/geo';
 import {LineFilterSheet} from './LineFilterSheet';
 import {NearbySheet} from './NearbySheet';
 import {NearMePrompt} from './NearMePrompt';
@@ -14,11 +15,12 @@ type Props = {
 /** At most one sheet is open. Closing a ship's returns to the Near me list. */
 export const ActiveSheet = ({state, selectedShip, refreshError}: Props) => {
   const {nearMe, ships, listSheetHeight, closeSheets} = state;
-  if (selectedShip) {
+  if (selectedShip && hasPosition(selectedShip)) {
     return (
       <ShipSheet
         ship={selectedShip}
         refreshError={refreshError}
+        onPreviewShow={height => state.camera.focusPoint(selectedShip, height)}
         onClose={closeSheets}
       />
     );

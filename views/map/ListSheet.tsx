@@ -69,5 +69,5 @@ const useStyles = createThemedStyles(({colors}) => ({
     borderBottomColor: colors.border,
   },
   titles: {flex: 1},
-  content: {paddingHorizontal: 2},
+  content: {paddingHorizontal: 2, backgroundColor: colors.surface},
 }));

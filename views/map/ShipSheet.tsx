@@ -1,6 +1,6 @@
 import type BottomSheet from '@gorhom/bottom-sheet';
 import {BottomSheetScrollView} from '@gorhom/bottom-sheet';
-import {useRef, useState} from 'react';
+import {useEffect, useEffectEvent, useRef, useState} from 'react';
 import {View} from 'react-native';
 import {useAnimatedReaction, useSharedValue} from 'react-native-reanimated';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
@@ -21,16 +21,25 @@ import {ShipSheetHeader} from './ShipSheetHeader';
 const HANDLE_HEIGHT = 21;
 const INITIAL_HEADER_SIZE = {width: 0, height: 54};
 const INITIAL_PREVIEW_SIZE = {width: 0, height: 124};
-export const SHIP_PREVIEW_HEIGHT =
-  HANDLE_HEIGHT + INITIAL_HEADER_SIZE.height + INITIAL_PREVIEW_SIZE.height;
 
 /** The fraction of the way up at which the preview becomes Ship Detail. */
 const EXPANSION_THRESHOLD = 0.2;
 
-type Props = {ship: Ship; refreshError: unknown; onClose: () => void};
+type Props = {
+  ship: Ship;
+  refreshError: unknown;
+  /** Called with the collapsed height, when it or the ship changes. */
+  onPreviewShow: (height: number) => void;
+  onClose: () => void;
+};
 
 /** A preview of the ship that drags up into the whole Ship Detail. */
-export const ShipSheet = ({ship, refreshError, onClose}: Props) => {
+export const ShipSheet = ({
+  ship,
+  refreshError,
+  onPreviewShow,
+  onClose,
+}: Props) => {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const sheetRef = useRef<BottomSheet>(null);
@@ -39,6 +48,9 @@ export const ShipSheet = ({ship, refreshError, onClose}: Props) => {
   const [previewSize, onPreviewLayout] = useLayoutSize(INITIAL_PREVIEW_SIZE);
   const collapsedHeight =
     HANDLE_HEIGHT + headerSize.height + previewSize.height + insets.bottom;
+
+  const reportPreview = useEffectEvent(onPreviewShow);
+  useEffect(() => reportPreview(collapsedHeight), [collapsedHeight, ship.id]);
 
   const animatedIndex = useSharedValue(-1);
   useAnimatedReaction(

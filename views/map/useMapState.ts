@@ -19,7 +19,6 @@ import {selectLocatedShips} from '../../store/fleet';
 import {useAppSelector} from '../../store/hooks';
 import {filterByLines} from './lineFilter';
 import {findBusiestArea, getCorners, MAX_CLUSTER_ZOOM} from './shipClusters';
-import {SHIP_PREVIEW_HEIGHT} from './ShipSheet';
 import {useMapCamera} from './useMapCamera';
 import {useNearMe} from './useNearMe';
 
@@ -37,7 +36,7 @@ const getNearbyExtent = ({lat, lon}: Coordinate): Coordinate[] =>
 /** The Map screen's selection, filter and Near me state, and the camera that follows them. */
 export const useMapState = (size: Size) => {
   const camera = useMapCamera(size);
-  const {fitPoints, focusPoint} = camera;
+  const {fitPoints} = camera;
   const nearMe = useNearMe();
   const ships = useAppSelector(selectLocatedShips);
   const [selectedShipId, setSelectedShipId] = useState<string | null>(null);
@@ -67,14 +66,10 @@ export const useMapState = (size: Size) => {
     }
   }, [nearMe.origin]);
 
-  const selectShip = useCallback(
-    (ship: Ship & Coordinate) => {
-      setSelectedShipId(ship.id);
-      setIsFilterOpen(false);
-      focusPoint(ship, SHIP_PREVIEW_HEIGHT);
-    },
-    [focusPoint],
-  );
+  const selectShip = useCallback((ship: Ship) => {
+    setSelectedShipId(ship.id);
+    setIsFilterOpen(false);
+  }, []);
 
   const bottomInset = isFilterOpen || nearMe.origin ? listSheetHeight : 0;
   const expandCluster = useCallback(

@@ -26,6 +26,8 @@ export const DomViewMarker = ({
     border: 0,
     background: 'none',
     cursor: 'pointer',
+    // Marker text does not scale on phones either.
+    textSizeAdjust: '100%',
     zIndex,
     transform: `translate(${x}px, ${y}px) translate(-50%, -50%)`,
   };

@@ -80,7 +80,9 @@ export const useZoomBehavior = (
       .on('zoom', event => handleZoom(event))
       .on('end', event => handleEnd(event));
     const selection = select(elementRef.current).call(behavior);
-    return () => void selection.on('.zoom', null);
+    return () => {
+      selection.on('.zoom', null);
+    };
   }, [behavior, elementRef, isInteractive, size]);
 
   const moveCamera = useEffectEvent((target: Camera) => {
