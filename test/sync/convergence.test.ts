@@ -1,14 +1,9 @@
 import fc from 'fast-check';
 import {selectPendingRowCount} from '../../store/sync/pendingRows';
 import {TABLE_NAMES} from '../../store/sync/tables';
+import {createMemoryTokenStore} from '../fakes/storage';
 import {HOUR_MS} from './clock';
-import {
-  launchDevice,
-  linkDevices,
-  selectLogbook,
-  syncInOrder,
-  type Device,
-} from './device';
+import {launchDevice, selectLogbook, syncInOrder, type Device} from './device';
 import {createEditHistory} from './editHistory';
 import {syncThenKill} from './kill';
 import {
@@ -56,14 +51,12 @@ beforeAll(async () => {
 });
 afterAll(() => api.stop());
 
-const launchLinkedDevices = async () => {
-  const devices = [await launchDevice({apiUrl: api.url})];
-  while (devices.length < DEVICE_COUNT) {
-    const guest = await launchDevice({apiUrl: api.url});
-    await linkDevices(devices[0]!, guest);
-    devices.push(guest);
-  }
-  return devices;
+/** The devices share a token, because redeeming a link code for each would reach the rate limit. */
+const launchLinkedDevices = () => {
+  const services = {apiUrl: api.url, tokenStore: createMemoryTokenStore()};
+  return Promise.all(
+    Array.from({length: DEVICE_COUNT}, () => launchDevice(services)),
+  );
 };
 
 const checkSteps = async (steps: Step[], clockOffsetsMs: number[]) => {
