@@ -1,23 +1,17 @@
 import type {PropsWithChildren, ReactNode} from 'react';
 import {useIntl} from 'react-intl';
-import {Text as NativeText, StyleSheet, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {getTimeLeft} from '../../helpers/countdown';
 import {formatDate} from '../../helpers/dateFormat';
 import type {Cruise} from '../../store/cruises';
 import {useAppSelector} from '../../store/hooks';
 import {selectPortById} from '../../store/ports';
-import {fonts} from '../../theme/typography';
 import {Text} from '../Text';
+import {CountdownHeadline} from './CountdownHeadline';
 import {formatNights, joinDetails} from './countdownText';
 import {HeroCard} from './HeroCard';
-import {countdownMessages, cruiseMessages} from './messages';
+import {cruiseMessages} from './messages';
 import {useCountdown} from './useCountdown';
-
-const renderUnit = (chunks: ReactNode[]) => (
-  <NativeText key="unit" style={styles.unit}>
-    {chunks}
-  </NativeText>
-);
 
 interface Props extends PropsWithChildren {
   cruise: Cruise;
@@ -88,16 +82,7 @@ export const CountdownCard = ({
       <Text variant="overline" color="onImage">
         {overline}
       </Text>
-      <Text
-        variant="countdown"
-        color="onImage"
-        maxFontSizeMultiplier={1.3}
-        style={[styles.headline, headlineStyles[countdown.phase]]}>
-        {intl.formatMessage(countdownMessages[countdown.phase], {
-          ...countdown,
-          unit: renderUnit,
-        })}
-      </Text>
+      <CountdownHeadline countdown={countdown} />
       <Text variant="bodyMedium" color="onImage" style={styles.caption}>
         {formatCaption()}
       </Text>
@@ -105,17 +90,7 @@ export const CountdownCard = ({
   );
 };
 
-const headlineStyles = StyleSheet.create({
-  before: {marginVertical: -5},
-  today: {fontSize: 54, marginVertical: 3},
-  during: {fontSize: 48, marginTop: 10, marginBottom: 4},
-  after: {fontSize: 34, marginTop: 6},
-});
-
 const styles = StyleSheet.create({
-  // The font's own line height, because each platform applies a fixed one differently to mixed sizes.
-  headline: {lineHeight: undefined},
-  unit: {fontFamily: fonts.semiBold, fontSize: 18},
   // Wraps before it reaches the artwork's ship.
   caption: {maxWidth: '66%', fontSize: 14, lineHeight: 19},
   detailsRow: {

@@ -44,8 +44,8 @@ const styles = StyleSheet.create({
     backgroundColor: SEA_COLOR,
   },
   square: {borderRadius: 0},
-  sky: {minHeight: 124, paddingTop: 16, paddingHorizontal: PADDING},
-  shipClearance: {width: '100%', aspectRatio: 4},
+  sky: {minHeight: 122, paddingTop: 16, paddingHorizontal: PADDING},
+  shipClearance: {width: '100%', aspectRatio: 3.8},
   footer: {
     marginTop: -28,
     paddingHorizontal: PADDING,
