@@ -54,7 +54,7 @@ export const WebcamPlayer = ({webcam, onFailure}: Props) => {
       {!hasFrame && (
         <ActivityIndicator
           role="progressbar"
-          aria-label={formatMessage(messages.connecting)}
+          accessibilityLabel={formatMessage(messages.connecting)}
           size="large"
           color={colors.onImage}
           style={styles.spinner}
