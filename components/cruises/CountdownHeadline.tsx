@@ -37,6 +37,6 @@ const styles = StyleSheet.create({
 const phaseStyles = StyleSheet.create({
   before: {fontSize: textVariants.countdown.fontSize, marginVertical: -5},
   today: {fontSize: 54, marginVertical: 3},
-  during: {fontSize: 48, marginTop: 10, marginBottom: 4},
+  during: {fontSize: 44, marginTop: 12, marginBottom: 7},
   after: {fontSize: 32, marginTop: 6},
 });
