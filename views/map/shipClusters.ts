@@ -5,8 +5,7 @@ import {TILE_SIZE} from '../../helpers/mercator';
 
 /** Above this zoom every ship has its own marker. */
 export const MAX_CLUSTER_ZOOM = 13;
-const CLUSTER_RADIUS_POINTS = 24;
-const MIN_CLUSTER_SHIP_COUNT = 3;
+const CLUSTER_RADIUS_POINTS = 22;
 const BUSIEST_AREA = {zoom: 5, radiusPoints: 145};
 const WORLD_BBOX: [number, number, number, number] = [-180, -90, 180, 90];
 
@@ -38,7 +37,6 @@ export const createShipIndex = <Ship extends LocatedShip>(
     minZoom: 0,
     maxZoom: MAX_CLUSTER_ZOOM,
     radius: CLUSTER_RADIUS_POINTS,
-    minPoints: MIN_CLUSTER_SHIP_COUNT,
   },
 ): ShipIndex<Ship> =>
   new Supercluster<{ship: Ship}, Extent>({
@@ -107,7 +105,6 @@ export const findBusiestArea = (
     minZoom: zoom,
     maxZoom: zoom,
     radius: radiusPoints,
-    minPoints: 2,
   });
   const {clusters} = splitFeatures(index.getClusters(WORLD_BBOX, zoom));
   const [largest] = clusters.sort((a, b) => b.shipCount - a.shipCount);

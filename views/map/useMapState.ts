@@ -23,7 +23,7 @@ import {useMapCamera} from './useMapCamera';
 import {useNearMe} from './useNearMe';
 
 const LIST_SHEET_HEIGHT_FRACTION = 0.44;
-const MAX_OVERVIEW_ZOOM = 6;
+const MAX_OVERVIEW_ZOOM = 5.3;
 const NM_PER_DEGREE_OF_LATITUDE = 60;
 
 /** The northern and southern ends of the Near me circle. */
