@@ -56,3 +56,7 @@ export const formatClockTime = (
     timeZone,
     clock === '24h' ? 'HH:mm' : 'h:mm aaa',
   );
+
+/** Returns "America/New York" for `America/New_York`. */
+export const formatTimeZone = (timeZone: string): string =>
+  timeZone.replace(/_/g, ' ');

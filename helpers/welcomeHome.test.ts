@@ -57,6 +57,10 @@ test('does not repeat a notification that was delivered in an earlier time zone'
   );
 });
 
+test('a phone with notifications off leaves the cruise to a linked phone', () => {
+  expect(planAt('2027-07-11T11:00', {isEnabled: false}).sentIds).toEqual([]);
+});
+
 test('schedules again after the return date is edited', () => {
   const cruises = [{...cruise, returnDate: '2027-07-20'}];
   expect(

@@ -32,7 +32,7 @@ export interface WelcomePlan<Cruise> {
 }
 
 /** Returns 10:00 in the device's time zone on the day after `returnDate`. */
-export const getWelcomeTime = (returnDate: string): Date =>
+const getWelcomeTime = (returnDate: string): Date =>
   setHours(addDays(parseISO(returnDate), 1), DELIVERY_HOUR);
 
 export const planWelcomeHome = <Cruise extends WelcomeCruise>({
@@ -67,7 +67,8 @@ export const planWelcomeHome = <Cruise extends WelcomeCruise>({
   return {
     notifications,
     sentIds: unsent
-      .filter(({cruise, at}) => at <= now || isDelivered(cruise))
+      // With notifications off, marking a cruise would cancel a linked phone's notification.
+      .filter(({cruise, at}) => (isEnabled && at <= now) || isDelivered(cruise))
       .map(({cruise}) => cruise.id),
     cancelledIds: Object.keys(schedule).filter(id => !retainedIds.includes(id)),
   };

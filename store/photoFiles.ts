@@ -1,5 +1,6 @@
 import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
 import type {UploadResult} from '../api/photoTransfer';
+import {syncResponseReceived} from './sync/applyResponse';
 import {userDataErased} from './userData';
 
 /** The URI of each photo that has a file on this device. Read from the disk at launch. */
@@ -68,6 +69,10 @@ export const photoUploadsSlice = createSlice({
           }
         }
       })
+      .addCase(syncResponseReceived, (state, {payload}) =>
+        // A server that was restored from a backup has also lost the newer files.
+        payload.response.isCursorUnknown ? initialUploads : state,
+      )
       .addCase(userDataErased, () => initialUploads),
 });
 

@@ -1,8 +1,11 @@
 import type {Voyage} from '../api/generated';
 import type {KeyValueStorage} from '../services/storage';
+import {removeByPrefix} from './persistence/removeByPrefix';
+
+const KEY_PREFIX = 'voyage:v1:';
 
 /** Each route has a key of its own, as together they would exceed Android's value size limit. */
-const getStorageKey = (cruiseId: string) => `voyage:v1:${cruiseId}`;
+const getStorageKey = (cruiseId: string) => KEY_PREFIX + cruiseId;
 
 export interface SavedVoyage {
   /** Identifies the ship, dates and embark port that `voyage` was requested for. */
@@ -31,3 +34,7 @@ export const deleteSavedVoyage = (
   storage: KeyValueStorage,
   cruiseId: string,
 ): Promise<void> => storage.removeItem(getStorageKey(cruiseId));
+
+export const deleteAllSavedVoyages = (
+  storage: KeyValueStorage,
+): Promise<void> => removeByPrefix(storage, KEY_PREFIX);

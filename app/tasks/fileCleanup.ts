@@ -3,7 +3,10 @@ import {addAppListener} from '../../store/listeners';
 import {selectPhotoUris} from '../../store/photoFiles';
 import {selectAllPhotos} from '../../store/photos';
 import {deletePhotoFile} from '../../store/photoTransfers';
-import {deleteSavedVoyage} from '../../store/savedVoyages';
+import {
+  deleteAllSavedVoyages,
+  deleteSavedVoyage,
+} from '../../store/savedVoyages';
 import type {AppStore, RootState} from '../../store/store';
 import {userDataErased} from '../../store/userData';
 import type {BackgroundTask} from '../context';
@@ -41,7 +44,10 @@ export const startFileCleanup: BackgroundTask = ({store, services}) => {
         actionCreator: userDataErased,
         effect: async () => {
           Object.keys(selectPhotoUris(store.getState())).forEach(deleteFile);
-          await services.sharing.deleteSharedFiles();
+          await Promise.all([
+            deleteAllSavedVoyages(services.storage),
+            services.sharing.deleteSharedFiles(),
+          ]);
         },
       }),
     ),

@@ -1,11 +1,18 @@
 import {act, fireEvent, waitFor} from '@testing-library/react-native';
+import {joinAccount} from '../../store/account';
 import {deleteCruise} from '../../store/deleteCruise';
 import {selectUploadResult} from '../../store/photoFiles';
 import {addPhoto, selectAllPhotos} from '../../store/photos';
 import {addPhotosFromLibrary} from '../../store/photoTransfers';
+import {runSync} from '../../store/sync/runSync';
 import {userDataErased} from '../../store/userData';
 import {getVisibleScreen, launchApp} from '../../test/jest/launchApp';
-import {RawReply, type Replies} from '../../test/stub-api/server';
+import {acceptChanges} from '../../test/stub-api/accountReplies';
+import {
+  RawReply,
+  type RecordedRequest,
+  type Replies,
+} from '../../test/stub-api/server';
 import {addCruise} from '../../test/sync/rows';
 
 const ACCEPTED = {'PUT /photos/*': new RawReply(204, '')};
@@ -78,6 +85,40 @@ test('an upload that a Wi-Fi login page answered is retried', async () => {
   Object.assign(api.replies, ACCEPTED);
 
   await waitForResult('uploaded');
+});
+
+describe('an uploaded photo is uploaded again', () => {
+  const launchWithUploadedPhoto = async () => {
+    const app = await launchWithPhoto(ACCEPTED);
+    await app.waitForResult('uploaded');
+    const waitForSecondUpload = () =>
+      waitFor(() =>
+        expect(app.api.getRequests(`PUT /photos/${app.photoId}`)).toHaveLength(
+          2,
+        ),
+      );
+    return {...app, waitForSecondUpload};
+  };
+
+  test('after the device joins another account', async () => {
+    const {store, waitForSecondUpload} = await launchWithUploadedPhoto();
+
+    await act(() => store.dispatch(joinAccount('link', '7K2M9QXD')));
+
+    await waitForSecondUpload();
+  });
+
+  test('after the server was restored from a backup', async () => {
+    const {api, store, waitForSecondUpload} = await launchWithUploadedPhoto();
+    api.replies['PUT /sync'] = (request: RecordedRequest) => {
+      api.replies['PUT /sync'] = acceptChanges;
+      return {...acceptChanges(request), isCursorUnknown: true};
+    };
+
+    await act(() => store.dispatch(runSync()));
+
+    await waitForSecondUpload();
+  });
 });
 
 test('the viewer says when the account’s storage is full', async () => {

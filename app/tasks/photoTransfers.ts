@@ -1,4 +1,6 @@
 import {isAnyOf} from '@reduxjs/toolkit';
+import {computeBackoffDelayMs} from '../../helpers/backoff';
+import {createJobQueue} from '../../helpers/jobQueue';
 import {
   appForegrounded,
   connectionRestored,
@@ -10,18 +12,18 @@ import {selectSyncedPhotoIds} from '../../store/photos';
 import {transferPhotos} from '../../store/photoTransfers';
 import type {BackgroundTask} from '../context';
 
-const FIRST_RETRY_DELAY_MS = 2_000;
-const MAX_RETRY_DELAY_MS = 15 * 60_000;
+const RETRY_BACKOFF = {firstDelayMs: 2_000, maxDelayMs: 15 * 60_000};
 
 /** Transfers photos at launch, when their records sync, on foreground and on reconnection. */
 export const startPhotoTransfers: BackgroundTask = ({store, services}) => {
   let retryTimer: ReturnType<typeof setTimeout> | undefined;
-  let retryDelayMs = FIRST_RETRY_DELAY_MS;
+  let retryCount = 0;
   let isStopped = false;
-  // Runs are chained, so that no two transfer the same photo.
-  let lastRun: Promise<unknown> = services.photoFiles
-    .listUris()
-    .then(uris => store.dispatch(photoFilesSaved(uris)));
+  // Runs are queued, so that no two transfer the same photo.
+  const enqueueJob = createJobQueue();
+  enqueueJob(async () =>
+    store.dispatch(photoFilesSaved(await services.photoFiles.listUris())),
+  );
 
   const runTransfers = async () => {
     clearTimeout(retryTimer);
@@ -30,13 +32,14 @@ export const startPhotoTransfers: BackgroundTask = ({store, services}) => {
     }
     const needsRetry = await store.dispatch(transferPhotos()).catch(() => true);
     if (needsRetry && !isStopped) {
-      retryTimer = setTimeout(queueRun, retryDelayMs);
-      retryDelayMs = Math.min(retryDelayMs * 2, MAX_RETRY_DELAY_MS);
+      const delayMs = computeBackoffDelayMs(RETRY_BACKOFF, retryCount);
+      retryTimer = setTimeout(enqueueRun, delayMs);
+      retryCount += 1;
     }
   };
 
-  const queueRun = () => {
-    lastRun = lastRun.then(runTransfers);
+  const enqueueRun = () => {
+    enqueueJob(runTransfers);
   };
 
   const unsubscribe = store.dispatch(
@@ -45,12 +48,12 @@ export const startPhotoTransfers: BackgroundTask = ({store, services}) => {
         isAnyOf(appForegrounded, connectionRestored)(action) ||
         selectSyncedPhotoIds(state) !== selectSyncedPhotoIds(previousState),
       effect: () => {
-        retryDelayMs = FIRST_RETRY_DELAY_MS;
-        queueRun();
+        retryCount = 0;
+        enqueueRun();
       },
     }),
   );
-  queueRun();
+  enqueueRun();
 
   return () => {
     isStopped = true;

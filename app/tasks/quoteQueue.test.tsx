@@ -1,5 +1,6 @@
-import {waitFor} from '@testing-library/react-native';
+import {act, waitFor} from '@testing-library/react-native';
 import type {QuoteStatus} from '../../api/generated';
+import {appBackgrounded} from '../../store/lifecycle';
 import {createQuote, selectQuotes} from '../../store/quotes';
 import type {AppStore} from '../../store/store';
 import {launchApp} from '../../test/jest/launchApp';
@@ -30,6 +31,17 @@ test('a request made offline is sent after a relaunch', async () => {
 
   const {store} = await launchApp({
     services: {storage: firstLaunch.services.storage},
+  });
+
+  await waitForStatus(store, 'sent');
+});
+
+test('a request is sent although the user leaves the app at once', async () => {
+  const {store} = await launchApp();
+
+  await act(async () => {
+    store.dispatch(createQuote(quoteFields));
+    store.dispatch(appBackgrounded());
   });
 
   await waitForStatus(store, 'sent');

@@ -1,6 +1,7 @@
 import {isAnyOf, type ListenerEffectAPI} from '@reduxjs/toolkit';
 import {hasErrorKind} from '../../api/errors';
 import {api, type QuoteSubmission} from '../../api/generated';
+import {computeBackoffDelayMs} from '../../helpers/backoff';
 import {
   appBackgrounded,
   appForegrounded,
@@ -24,9 +25,7 @@ import type {AppDispatch, RootState} from '../../store/store';
 import {userDataErased} from '../../store/userData';
 import type {BackgroundTask} from '../context';
 
-const FIRST_POLL_DELAY_MS = 2000;
-const MAX_POLL_DELAY_MS = 120_000;
-const POLL_DELAY_FACTOR = 1.5;
+const POLL_BACKOFF = {firstDelayMs: 2_000, maxDelayMs: 120_000};
 
 type EffectApi = ListenerEffectAPI<RootState, AppDispatch>;
 
@@ -76,11 +75,11 @@ const syncQuotes = async ({dispatch, getState, pause}: EffectApi) => {
 };
 
 const pollQuotes = async (effectApi: EffectApi) => {
-  let delayMs = FIRST_POLL_DELAY_MS;
+  let retryCount = 0;
   do {
     await syncQuotes(effectApi);
-    await effectApi.delay(delayMs);
-    delayMs = Math.min(delayMs * POLL_DELAY_FACTOR, MAX_POLL_DELAY_MS);
+    await effectApi.delay(computeBackoffDelayMs(POLL_BACKOFF, retryCount));
+    retryCount += 1;
   } while (selectHasQueuedQuote(effectApi.getState()));
 };
 
@@ -103,9 +102,13 @@ export const startQuoteQueue: BackgroundTask = ({store}) => {
         const state = effectApi.getState();
         const hasWork =
           refreshQuotes.match(action) || selectHasQueuedQuote(state);
-        if (hasWork && selectIsConnected(state) && selectIsForeground(state)) {
-          await pollQuotes(effectApi);
+        if (!hasWork || !selectIsConnected(state)) {
+          return;
         }
+        // In the background there is one attempt, for a user who leaves right after submitting.
+        await (selectIsForeground(state)
+          ? pollQuotes(effectApi)
+          : syncQuotes(effectApi));
       },
     }),
   );

@@ -1,4 +1,5 @@
 import {createCruiseUrl} from '../../helpers/cruiseLinks';
+import {createJobQueue} from '../../helpers/jobQueue';
 import {planWelcomeHome} from '../../helpers/welcomeHome';
 import {createMessages} from '../../i18n/createMessages';
 import {intl} from '../../i18n/intl';
@@ -58,12 +59,7 @@ const updateNotifications = async ({
 
 /** Keeps one welcome-home notification scheduled for each cruise that has not had one. */
 export const startWelcomeHome: BackgroundTask = context => {
-  // Jobs run one at a time, and a failed job does not block the next.
-  let lastJob = Promise.resolve();
-  const enqueueJob = (runJob: () => Promise<void>) => {
-    lastJob = lastJob.then(runJob, runJob);
-  };
-
+  const enqueueJob = createJobQueue();
   enqueueJob(() => updateNotifications(context));
   return context.store.dispatch(
     addAppListener({
@@ -72,12 +68,13 @@ export const startWelcomeHome: BackgroundTask = context => {
         userDataErased.match(action) ||
         selectCruises(state) !== selectCruises(previousState) ||
         selectPushEnabled(state) !== selectPushEnabled(previousState),
-      effect: action =>
+      effect: action => {
         enqueueJob(() =>
           userDataErased.match(action)
             ? context.services.pushSender.cancelAll()
             : updateNotifications(context),
-        ),
+        );
+      },
     }),
   );
 };

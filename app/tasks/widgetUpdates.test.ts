@@ -1,5 +1,5 @@
 import {createCruise} from '../../store/cruises';
-import {appForegrounded} from '../../store/lifecycle';
+import {appBackgrounded, appForegrounded} from '../../store/lifecycle';
 import {createAppStore} from '../../store/store';
 import {userDataErased} from '../../store/userData';
 import {setWidgetStyle} from '../../store/widgetConfig';
@@ -24,7 +24,12 @@ const startTaskWithCruise = () => {
     jest.runOnlyPendingTimers();
     return services.widgetStore.getSnapshot();
   };
-  return {store, getWrittenSnapshot, firstSnapshot: getWrittenSnapshot()};
+  return {
+    store,
+    services,
+    getWrittenSnapshot,
+    firstSnapshot: getWrittenSnapshot(),
+  };
 };
 
 beforeEach(() => {
@@ -50,6 +55,7 @@ test('writes the snapshot when the style changes', () => {
 
 test('renews the timeline on foreground', () => {
   const {store, getWrittenSnapshot} = startTaskWithCruise();
+  store.dispatch(appBackgrounded());
   jest.setSystemTime(new Date('2027-07-11T12:00Z'));
   store.dispatch(appForegrounded());
   expect(getWrittenSnapshot()?.timeline[0].figure).toBe('20');
@@ -59,4 +65,11 @@ test('deleting all data removes the cruise from the snapshot', () => {
   const {store, getWrittenSnapshot} = startTaskWithCruise();
   store.dispatch(userDataErased());
   expect(JSON.stringify(getWrittenSnapshot())).not.toContain('Noordam');
+});
+
+test('a change just before the app enters the background needs no timer', () => {
+  const {store, services} = startTaskWithCruise();
+  store.dispatch(setWidgetStyle('minimal'));
+  store.dispatch(appBackgrounded());
+  expect(services.widgetStore.getSnapshot()?.style).toBe('minimal');
 });

@@ -8,30 +8,24 @@ import {selectPushEnabled, setPushEnabled} from '../../store/settings';
 import {useTheme} from '../../theme/useTheme';
 import {IconTile} from '../IconTile';
 import {ListRow} from '../ListRow';
-import {commonMessages} from '../messages';
+import {useDialogs} from '../useDialogs';
 import {messages} from './messages';
 
 export const NotificationsRow = () => {
   const {formatMessage} = useIntl();
   const {colors} = useTheme();
-  const {dialogs, pushSender} = useServices();
+  const {pushSender} = useServices();
+  const {requestConfirmation} = useDialogs();
   const dispatch = useAppDispatch();
   const isEnabled = useAppSelector(selectPushEnabled);
 
   const offerSettings = async () => {
-    const choice = await dialogs.showDialog({
+    const isConfirmed = await requestConfirmation({
       title: formatMessage(messages.blockedTitle),
       message: formatMessage(messages.blockedBody),
-      buttons: [
-        {
-          choice: 'cancel',
-          label: formatMessage(commonMessages.cancel),
-          style: 'cancel',
-        },
-        {choice: 'settings', label: formatMessage(messages.openSettings)},
-      ],
+      confirmLabel: formatMessage(messages.openSettings),
     });
-    if (choice === 'settings') {
+    if (isConfirmed) {
       await pushSender.openSettings();
     }
   };

@@ -7,3 +7,11 @@ test('shows the installed version', async () => {
 
   expect(await getVisibleScreen().findByText('Version 1.0.0')).toBeVisible();
 });
+
+test('shows the time zone of the phone', async () => {
+  const {openScreen} = await launchApp();
+
+  await openScreen('About');
+
+  expect(await getVisibleScreen().findByText('UTC')).toBeVisible();
+});

@@ -1,4 +1,5 @@
 import Anchor from 'lucide-react-native/icons/anchor';
+import Clock from 'lucide-react-native/icons/clock';
 import CloudSun from 'lucide-react-native/icons/cloud-sun';
 import FileText from 'lucide-react-native/icons/file-text';
 import MapIcon from 'lucide-react-native/icons/map';
@@ -8,7 +9,7 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Video from 'lucide-react-native/icons/video';
 import {useIntl} from 'react-intl';
 import {StyleSheet, View} from 'react-native';
-import {ListCard} from '../../components/Card';
+import {Card, ListCard} from '../../components/Card';
 import {IconTile} from '../../components/IconTile';
 import {ListRow} from '../../components/ListRow';
 import {useTopBar} from '../../components/navigation/useTopBar';
@@ -17,6 +18,7 @@ import {Screen, ScrollContent} from '../../components/Screen';
 import {ScreenLinkRow} from '../../components/ScreenLinkRow';
 import {Section} from '../../components/Section';
 import {Text} from '../../components/Text';
+import {formatTimeZone} from '../../helpers/dateFormat';
 import {useServices} from '../../services/useServices';
 import {radii} from '../../theme/theme';
 import {messages} from './messages';
@@ -31,7 +33,7 @@ const CREDITS = [
 
 export const About = () => {
   const {formatMessage} = useIntl();
-  const version = useServices().device.getAppVersion();
+  const {device} = useServices();
   useTopBar({title: formatMessage(messages.title)});
   return (
     <Screen>
@@ -42,7 +44,7 @@ export const About = () => {
             {formatMessage(messages.appName)}
           </Text>
           <Text variant="label" color="onImage">
-            {formatMessage(messages.version, {version})}
+            {formatMessage(messages.version, {version: device.getAppVersion()})}
           </Text>
         </View>
         <ListCard>
@@ -62,6 +64,13 @@ export const About = () => {
             route={['Licences']}
           />
         </ListCard>
+        <Card>
+          <ListRow
+            leading={<IconTile icon={Clock} color="textMuted" />}
+            title={formatMessage(messages.timeZone)}
+            subtitle={formatTimeZone(device.getTimeZone())}
+          />
+        </Card>
         <Section title={formatMessage(messages.credits)}>
           <ListCard>
             {CREDITS.map(({topic, icon}) => (

@@ -7,6 +7,7 @@ export const messages = createMessages('about', {
   privacyPolicy: 'Privacy policy',
   terms: 'Terms of use',
   licences: 'Open-source licences',
+  timeZone: 'Your time zone',
   credits: 'Where the data comes from',
   positions: 'Ship positions',
   positionsSource:

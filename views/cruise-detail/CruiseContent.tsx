@@ -10,6 +10,7 @@ import {useTopBar} from '../../components/navigation/useTopBar';
 import {Screen, ScrollContent} from '../../components/Screen';
 import {Section} from '../../components/Section';
 import {FleetBanner} from '../../components/ships/FleetBanner';
+import {useFleetRefresh} from '../../components/ships/useFleetRefresh';
 import {useLiveShip} from '../../components/ships/useLiveShip';
 import {WeatherCard} from '../../components/weather/WeatherCard';
 import {hasPosition} from '../../helpers/geo';
@@ -25,13 +26,16 @@ import {messages} from './messages';
 import {RouteCard} from './RouteCard';
 import {ShipNow} from './ShipNow';
 
+const PositionsBanner = () => <FleetBanner error={useFleetRefresh().error} />;
+
 export const CruiseContent = ({cruise}: {cruise: Cruise}) => {
   const {formatMessage} = useIntl();
   const {openScreen} = useNavigation();
   const {countdown, now} = useCountdown(cruise);
   const {voyage, isLoading, error, retry} = useVoyage(cruise);
   const portsById = useAppSelector(selectPortsById);
-  const ship = useLiveShip(countdown.phase === 'after' ? null : cruise.shipId);
+  const isTracked = cruise.shipId !== null && countdown.phase !== 'after';
+  const ship = useLiveShip(isTracked ? cruise.shipId : null);
   const sailingShip = countdown.phase === 'before' ? undefined : ship;
   const stops = voyage?.stops ?? [];
   const itinerary = buildItinerary({
@@ -61,7 +65,7 @@ export const CruiseContent = ({cruise}: {cruise: Cruise}) => {
   return (
     <Screen>
       <ScrollContent>
-        {ship && <FleetBanner error={undefined} />}
+        {isTracked && <PositionsBanner />}
         {countdown.phase === 'before' && <CountdownCard cruise={cruise} />}
         <RouteCard
           cruise={cruise}

@@ -3,6 +3,7 @@ import {addDaysToDate} from '../../helpers/calendarDates';
 import {getLocalDate} from '../../helpers/dateFormat';
 import {selectCruiseById, type CruiseFields} from '../../store/cruises';
 import {deleteCruise} from '../../store/deleteCruise';
+import {connectionRestored} from '../../store/lifecycle';
 import {
   getVisibleScreen,
   launchApp,
@@ -68,6 +69,16 @@ describe('during the cruise', () => {
 
     expect(await findText(/^Due \w+ \d+ \w+, \d\d:\d\d$/)).toBeOnTheScreen();
   });
+});
+
+test('says that the position is old when a Wi-Fi login page answers', async () => {
+  const {api, store} = await openCruise(getDatesFromToday(-1));
+  await findText('To Cozumel');
+  api.replies['GET /ships/changes'] = new RawReply(200, '<html>Log in</html>');
+
+  await act(async () => store.dispatch(connectionRestored()));
+
+  expect(await findText(/Showing positions from/)).toBeOnTheScreen();
 });
 
 describe('after the cruise', () => {
@@ -183,6 +194,19 @@ describe('sharing', () => {
       expect(getVisibleScreen().queryByText(/10264/)).toBeNull();
     },
   );
+
+  test('closes when the cruise is deleted on another device', async () => {
+    const {store, services, cruiseId} = await openCruise(PAST_DATES);
+    await pressTopBarButton('Share');
+
+    await act(async () =>
+      store.dispatch(deleteCruise({id: cruiseId, keepLists: false})),
+    );
+
+    await waitFor(() =>
+      expect(services.navigator.getVisibleScreenId()).toBe('Home'),
+    );
+  });
 
   test('shares a calendar event', async () => {
     const {services} = await openCruise(PAST_DATES);

@@ -12,6 +12,7 @@ import {Figure, FigureRow} from '../../components/Figure';
 import {MiniMap} from '../../components/map/MiniMap';
 import {ProgressBar} from '../../components/ProgressBar';
 import {SkeletonBlock} from '../../components/Skeleton';
+import {CountFigure} from '../../components/statistics/CountFigure';
 import {Text} from '../../components/Text';
 import {countNights} from '../../helpers/countdown';
 import {formatDateRange} from '../../helpers/dateFormat';
@@ -31,7 +32,6 @@ interface Props {
 
 const SailedFigures = ({cruise, voyage}: {cruise: Cruise; voyage: Voyage}) => {
   const {formatMessage, formatNumber} = useIntl();
-  const nightCount = countNights(cruise);
   const portCount = new Set(voyage.stops.map(stop => stop.portId)).size;
   if (voyage.distanceNm === null) {
     return (
@@ -48,14 +48,8 @@ const SailedFigures = ({cruise, voyage}: {cruise: Cruise; voyage: Voyage}) => {
           voyage.hasGaps ? messages.atLeastMiles : messages.miles,
         )}
       />
-      <Figure
-        value={formatNumber(nightCount)}
-        label={formatMessage(messages.nights, {count: nightCount})}
-      />
-      <Figure
-        value={formatNumber(portCount)}
-        label={formatMessage(messages.ports, {count: portCount})}
-      />
+      <CountFigure name="nights" count={countNights(cruise)} />
+      <CountFigure name="ports" count={portCount} />
     </FigureRow>
   );
 };

@@ -8,6 +8,7 @@ import {
   PLANS_WITHOUT_TRIAL,
 } from '../../test/fakes/billing';
 import {launchApp} from '../../test/jest/launchApp';
+import {addChecklist} from '../../test/sync/rows';
 
 const openPaywall = (state?: Partial<FakeStoreState>) =>
   launchApp({services: {billing: createUnsubscribedBilling(state)}});
@@ -118,3 +119,13 @@ test.each([/Export/, /Delete all my data/])(
     expect(screen.getByRole('button', {name})).toBeEnabled();
   },
 );
+
+test('Delete all my data is offered to a phone that has only a checklist', async () => {
+  const {store} = await openPaywall();
+
+  await act(async () => addChecklist(store, ['Passport']));
+
+  expect(
+    screen.getByRole('button', {name: /Delete all my data/}),
+  ).toBeEnabled();
+});

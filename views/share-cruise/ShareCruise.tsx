@@ -9,6 +9,7 @@ import {
   joinDetails,
 } from '../../components/cruises/countdownText';
 import {useCountdown} from '../../components/cruises/useCountdown';
+import {useScreenCruise} from '../../components/cruises/useScreenCruise';
 import {useVoyage} from '../../components/cruises/useVoyage';
 import {commonMessages} from '../../components/messages';
 import {useNavigation} from '../../components/navigation/useNavigation';
@@ -17,8 +18,7 @@ import {SEA_COLOR} from '../../components/OceanScene';
 import {Screen, ScrollContent} from '../../components/Screen';
 import {useShare} from '../../components/sharing/useShare';
 import {Text} from '../../components/Text';
-import {selectCruiseById, type Cruise} from '../../store/cruises';
-import {useAppSelector} from '../../store/hooks';
+import {type Cruise} from '../../store/cruises';
 import {radii} from '../../theme/theme';
 import {FinishedCruisePoster} from './FinishedCruisePoster';
 import {captionMessages, messages} from './messages';
@@ -84,7 +84,7 @@ const SharePreview = ({cruise}: {cruise: Cruise}) => {
 export const ShareCruise = ({cruiseId}: {cruiseId: string}) => {
   const {formatMessage} = useIntl();
   const {closeScreen} = useNavigation();
-  const cruise = useAppSelector(state => selectCruiseById(state, cruiseId));
+  const cruise = useScreenCruise(cruiseId);
   useTopBar({
     title: formatMessage(messages.title),
     leftButton: {

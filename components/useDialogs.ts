@@ -1,0 +1,44 @@
+import {useIntl} from 'react-intl';
+import type {Dialog} from '../services/dialogs';
+import {useServices} from '../services/useServices';
+import {commonMessages} from './messages';
+
+interface Confirmation {
+  title: string;
+  message: string;
+  confirmLabel: string;
+  isDestructive?: boolean;
+}
+
+/** Native dialogs whose first button is Cancel. */
+export const useDialogs = () => {
+  const {formatMessage} = useIntl();
+  const {dialogs} = useServices();
+
+  /** Resolves with the pressed button's `choice`, or null when cancelled or dismissed. */
+  const requestChoice = async <Choice extends string>(
+    dialog: Dialog<Choice>,
+  ): Promise<Choice | null> => {
+    const label = formatMessage(commonMessages.cancel);
+    const choice = await dialogs.showDialog<Choice | 'cancel'>({
+      ...dialog,
+      buttons: [{choice: 'cancel', label, style: 'cancel'}, ...dialog.buttons],
+    });
+    return choice === 'cancel' ? null : choice;
+  };
+
+  const requestConfirmation = async ({
+    confirmLabel,
+    isDestructive = false,
+    ...texts
+  }: Confirmation): Promise<boolean> => {
+    const style = isDestructive ? 'destructive' : undefined;
+    const choice = await requestChoice({
+      ...texts,
+      buttons: [{choice: 'confirm', label: confirmLabel, style}],
+    });
+    return choice === 'confirm';
+  };
+
+  return {requestChoice, requestConfirmation};
+};
