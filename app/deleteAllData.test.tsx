@@ -1,5 +1,6 @@
 import {act, waitFor} from '@testing-library/react-native';
 import {deleteAllData} from '../store/account';
+import {selectCruises} from '../store/cruises';
 import {toggleFavourite} from '../store/favourites';
 import {addPhotosFromLibrary} from '../store/photoTransfers';
 import {createQuote} from '../store/quotes';
@@ -62,4 +63,23 @@ test('nothing is uploaded to the next account', async () => {
 
   await waitFor(() => expect(api.getRequests('PUT /sync')).not.toEqual([]));
   expect(JSON.parse(api.getRequests('PUT /sync')[0]!.body).changes).toEqual([]);
+});
+
+test('a table that failed to load at launch does not return at the next one', async () => {
+  const {
+    store: firstStore,
+    services: {storage},
+  } = await launchApp();
+  await act(async () => addCruise(firstStore));
+  await stopApp();
+  const unreadableStorage = {
+    ...storage,
+    getMany: () => Promise.reject(new Error('The read failed.')),
+  };
+  const {store} = await launchApp({services: {storage: unreadableStorage}});
+
+  await act(() => store.dispatch(deleteAllData()));
+
+  const lastLaunch = await launchApp({services: {storage}});
+  expect(selectCruises(lastLaunch.store.getState())).toEqual([]);
 });

@@ -11,7 +11,7 @@ export const createRecordingPushSender = ({isGranted = true} = {}) => {
   let permissionRequestCount = 0;
 
   const isDelivered = (push: RecordedPush) => push.at.getTime() <= Date.now();
-  const cancel = async (cruiseId: string) => {
+  const cancelPush = async (cruiseId: string) => {
     pushes = pushes.filter(
       push => push.cruiseId !== cruiseId || isDelivered(push),
     );
@@ -23,10 +23,10 @@ export const createRecordingPushSender = ({isGranted = true} = {}) => {
       return isGranted;
     },
     schedule: async (cruiseId, at, content) => {
-      await cancel(cruiseId);
+      await cancelPush(cruiseId);
       pushes.push({cruiseId, at, ...content});
     },
-    cancel,
+    cancel: cancelPush,
     cancelAll: async () => {
       pushes = [];
     },

@@ -1,12 +1,18 @@
+import {KEY_PREFIX} from 'redux-persist';
 import {hasErrorKind} from '../api/errors';
 import {api} from '../api/generated';
 import {removeBackups} from './persistence/backups';
 import {flushStore} from './persistence/flushStore';
+import {removeByPrefix} from './persistence/removeByPrefix';
+import {quotesSlice} from './quotes';
 import type {AppThunk} from './store';
 import {accountChangeFinished, accountChangeStarted} from './sync/syncStatus';
+import {TABLE_NAMES} from './sync/tables';
 import {userDataErased} from './userData';
 
 export type CodeKind = 'link' | 'recovery';
+
+const ERASED_SLICE_NAMES = [...Object.values(TABLE_NAMES), quotesSlice.name];
 
 const pauseSyncDuring =
   (change: AppThunk<Promise<void>>): AppThunk<Promise<void>> =>
@@ -27,6 +33,10 @@ const eraseDeviceData: AppThunk<Promise<void>> = async (
 ) => {
   dispatch(userDataErased());
   await dispatch(flushStore());
+  // A slice that failed to load at launch is not overwritten by the flush.
+  for (const sliceName of ERASED_SLICE_NAMES) {
+    await removeByPrefix(services.storage, KEY_PREFIX + sliceName);
+  }
   await removeBackups(services.storage);
   await session.replaceToken(null);
 };

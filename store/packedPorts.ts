@@ -1,7 +1,7 @@
 import type {Port, Region} from '../api/generated';
 
 /** Android cannot read back a stored value of over 2 MB. This holds about 14,000 ports. */
-export const MAX_PACKED_BYTES = 1_800_000;
+const MAX_PACKED_BYTES = 1_800_000;
 
 /** A port without its keys, which are over half of its JSON. */
 export type PackedPort = [

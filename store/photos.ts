@@ -10,7 +10,6 @@ import {
   insertRow,
   listGroupValues,
   listTableValues,
-  restoreRow,
 } from './sync/syncedTable';
 import type {SyncedTable} from './sync/syncedTable';
 
@@ -25,8 +24,6 @@ export const addPhoto =
 export const deletePhoto =
   createEditAction<Pick<Photo, 'id' | 'cruiseId'>>('photos/delete');
 
-export const restorePhoto = createEditAction<Photo>('photos/restore');
-
 export const photosReducer = createTableReducer<Photo>('photo', builder =>
   builder
     .addCase(addPhoto, (table, {payload, meta}) => {
@@ -38,9 +35,6 @@ export const photosReducer = createTableReducer<Photo>('photo', builder =>
     })
     .addCase(deletePhoto, (table, {payload: {id, cruiseId}, meta}) => {
       deleteRow(table.groups[cruiseId]?.[id], meta.editTimestamp);
-    })
-    .addCase(restorePhoto, (table, {payload, meta}) => {
-      restoreRow(table, payload.cruiseId, payload, meta.editTimestamp);
     })
     .addCase(cruiseDeleted, (table, {payload: cruiseId, meta}) => {
       deleteGroup(table.groups[cruiseId], meta.editTimestamp);

@@ -1,6 +1,7 @@
 import {createMessages} from '../../i18n/createMessages';
 import {intl} from '../../i18n/intl';
 import {eraseLocalData, keepLocalData} from '../../store/account';
+import {selectHasUserData} from '../../store/hasUserData';
 import {subscribeToSelector} from '../../store/listeners';
 import {selectIsAccountGone} from '../../store/sync/syncStatus';
 import type {BackgroundTask} from '../context';
@@ -12,10 +13,14 @@ const messages = createMessages('accountGone', {
   keep: 'Keep it',
 });
 
-/** Asks whether to keep the local data when the account is gone. Dismissing the dialog keeps it. */
+/** Asks whether to keep the local data, if there is any, when the account is gone. Dismissing the dialog keeps it. */
 export const startAccountGonePrompt: BackgroundTask = ({store, services}) =>
   subscribeToSelector(store, selectIsAccountGone, async isAccountGone => {
     if (!isAccountGone) {
+      return;
+    }
+    if (!selectHasUserData(store.getState())) {
+      await store.dispatch(keepLocalData());
       return;
     }
     const choice = await services.dialogs.showDialog({

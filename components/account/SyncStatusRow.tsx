@@ -15,7 +15,7 @@ import {selectServerTimestamp} from '../../store/sync/tables';
 import type {ColorRole} from '../../theme/theme';
 import {IconTile} from '../IconTile';
 import {ListRow} from '../ListRow';
-import {useNow} from '../useNow';
+import {useToday} from '../useToday';
 import {useTimeFormatter} from '../useUnits';
 import {syncMessages as messages} from './messages';
 
@@ -76,7 +76,7 @@ const useLastSyncText = (): string => {
   const {formatMessage} = useIntl();
   const timeZone = useServices().device.getTimeZone();
   const formatTime = useTimeFormatter();
-  const today = getLocalDate(useNow(), timeZone);
+  const today = useToday(timeZone);
   const timestamp = useAppSelector(selectServerTimestamp);
   if (timestamp === 0) {
     return formatMessage(messages.neverSynced);

@@ -1,9 +1,10 @@
 import {act, fireEvent, waitFor} from '@testing-library/react-native';
 import {selectCruises} from '../../store/cruises';
 import {runSync} from '../../store/sync/runSync';
+import {createMemoryTokenStore} from '../../test/fakes/storage';
 import {getVisibleScreen, launchApp, pressTab} from '../../test/jest/launchApp';
 import {acceptChanges} from '../../test/stub-api/accountReplies';
-import {RawReply} from '../../test/stub-api/server';
+import {RawReply, type RecordedRequest} from '../../test/stub-api/server';
 import {addCruise} from '../../test/sync/rows';
 
 let app: Awaited<ReturnType<typeof launchApp>>;
@@ -102,6 +103,23 @@ describe('Delete all my data', () => {
 });
 
 describe('an account that is gone', () => {
+  test('is replaced without a question when the phone has no data', async () => {
+    const replies = {
+      'PUT /sync': (request: RecordedRequest) =>
+        request.headers.authorization === 'Bearer deleted-token'
+          ? new RawReply(401)
+          : acceptChanges(request),
+    };
+    const tokenStore = createMemoryTokenStore();
+    await tokenStore.setToken('deleted-token');
+
+    await launchApp({replies, services: {tokenStore}});
+
+    await waitFor(async () =>
+      expect(await tokenStore.getToken()).toBe('stub-token'),
+    );
+  });
+
   test.each([
     ['Keep it', 1],
     ['Erase it', 0],

@@ -5,14 +5,15 @@ import {useServices} from '../../services/useServices';
 import {deleteAllData} from '../../store/account';
 import {useAppDispatch, useAppSelector} from '../../store/hooks';
 import {selectIsConnected} from '../../store/lifecycle';
-import {commonMessages} from '../messages';
 import {showToast} from '../toast/toast';
+import {useDialogs} from '../useDialogs';
 import {deletionMessages as messages} from './messages';
 
 /** "Delete all my data": the confirmation, the request and its outcome. */
 export const useDeleteAllData = () => {
   const {formatMessage} = useIntl();
   const {dialogs} = useServices();
+  const {requestConfirmation} = useDialogs();
   const dispatch = useAppDispatch();
   const isConnected = useAppSelector(selectIsConnected);
   const [isDeleting, setIsDeleting] = useState(false);
@@ -28,25 +29,13 @@ export const useDeleteAllData = () => {
       buttons: [{choice: 'ok', label: formatMessage(messages.ok)}],
     });
 
-  const confirmDeletion = async () => {
-    const choice = await dialogs.showDialog({
+  const confirmDeletion = () =>
+    requestConfirmation({
       title: formatMessage(messages.confirmTitle),
       message: formatMessage(messages.confirmBody),
-      buttons: [
-        {
-          choice: 'cancel',
-          label: formatMessage(commonMessages.cancel),
-          style: 'cancel',
-        },
-        {
-          choice: 'delete',
-          label: formatMessage(messages.confirm),
-          style: 'destructive',
-        },
-      ],
+      confirmLabel: formatMessage(messages.confirm),
+      isDestructive: true,
     });
-    return choice === 'delete';
-  };
 
   const requestDeletion = async () => {
     if (!isConnected) {

@@ -1,4 +1,5 @@
 import type {KeyValueStorage} from '../../services/storage';
+import {removeByPrefix} from './removeByPrefix';
 
 const BACKUP_KEY_PREFIX = 'corrupt:';
 
@@ -17,12 +18,8 @@ export const parseOrBackUp = async <Value>(
   return undefined;
 };
 
-export const removeBackups = async (storage: KeyValueStorage) => {
-  const keys = await storage.getAllKeys();
-  await storage.removeMany(
-    keys.filter(key => key.startsWith(BACKUP_KEY_PREFIX)),
-  );
-};
+export const removeBackups = (storage: KeyValueStorage) =>
+  removeByPrefix(storage, BACKUP_KEY_PREFIX);
 
 export const isObject = (value: unknown): value is Record<string, unknown> =>
   typeof value === 'object' && value !== null && !Array.isArray(value);

@@ -1,4 +1,5 @@
 import type {PersistState, Storage} from 'redux-persist';
+import {createJobQueue} from '../../helpers/jobQueue';
 import type {KeyValueStorage} from '../../services/storage';
 import type {RowGroup, RowValues, SyncedTable} from '../sync/syncedTable';
 import {isObject, parseOrBackUp} from './backups';
@@ -39,7 +40,7 @@ export const createTableStorage = (
   storage: KeyValueStorage,
 ): Pick<Storage, 'getItem' | 'setItem'> => {
   let savedGroups: Groups = {};
-  let lastSave: Promise<unknown> = Promise.resolve();
+  const enqueueJob = createJobQueue();
 
   const loadTable = async (key: string): Promise<StoredTable | undefined> => {
     const prefix = `${key}:`;
@@ -102,11 +103,8 @@ export const createTableStorage = (
 
   return {
     getItem: loadTable,
-    setItem: (key: string, {groups, ...header}: StoredTable) => {
-      // Saves run in order. A failed one leaves `savedGroups`, so the next includes its changes.
-      const save = () => saveTable(key, header, groups);
-      lastSave = lastSave.then(save, save);
-      return lastSave;
-    },
+    // Saves run in order. A failed one leaves `savedGroups`, so the next includes its changes.
+    setItem: (key: string, {groups, ...header}: StoredTable) =>
+      enqueueJob(() => saveTable(key, header, groups)),
   };
 };

@@ -1,5 +1,6 @@
 import {isAnyOf, isRejectedWithValue} from '@reduxjs/toolkit';
 import {hasErrorKind} from '../../api/errors';
+import {computeBackoffDelayMs} from '../../helpers/backoff';
 import {
   appBackgrounded,
   appForegrounded,
@@ -19,14 +20,8 @@ import {
 } from './syncStatus';
 
 export const EDIT_DEBOUNCE_MS = 800;
-export const FIRST_RETRY_DELAY_MS = 2_000;
-/** Also the longest retry delay. */
 export const POLL_INTERVAL_MS = 5 * 60_000;
-
-/** Exponential, with up to 25% jitter so that a ship's phones do not all retry together. */
-const computeRetryDelay = (failureCount: number) =>
-  Math.min(FIRST_RETRY_DELAY_MS * 2 ** (failureCount - 1), POLL_INTERVAL_MS) *
-  (1 - Math.random() / 4);
+const RETRY_BACKOFF = {firstDelayMs: 2_000, maxDelayMs: POLL_INTERVAL_MS};
 
 /** A 401 on any request starts a sync, whose own 401 confirms that the account is gone. */
 const isImmediateTrigger = (action: unknown) =>
@@ -59,7 +54,9 @@ export const startSyncScheduler = (store: AppStore): (() => void) => {
       scheduleSync(0);
     } else if (selectIsForeground(state)) {
       scheduleSync(
-        hasFailed ? computeRetryDelay(failureCount) : POLL_INTERVAL_MS,
+        hasFailed
+          ? computeBackoffDelayMs(RETRY_BACKOFF, failureCount - 1)
+          : POLL_INTERVAL_MS,
       );
     }
   };

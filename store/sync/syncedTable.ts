@@ -43,7 +43,7 @@ export const createEmptyTable = <
 export const isSameValue = (first: unknown, second: unknown): boolean =>
   shallowEqual(first, second);
 
-export const stampFields = (
+const stampFields = (
   fields: string[],
   timestamp: number,
 ): Record<string, number> =>

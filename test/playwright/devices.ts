@@ -15,14 +15,17 @@ export const enterLinkCode = async (
   await pressButton(page, 'Link this device');
 };
 
-/** Makes `guest` join the account of `host`. Both end on More. */
-export const linkDevices = async (host: Page, guest: Page): Promise<void> => {
-  await openLinkDevice(host);
-  await pressButton(host, 'Get a link code');
-  const code = await host.getByTestId('account-code').innerText();
-  await pressButton(host, 'Back');
+/** Makes `joiningDevice` join the account of `accountDevice`. Both end on More. */
+export const linkDevices = async (
+  accountDevice: Page,
+  joiningDevice: Page,
+): Promise<void> => {
+  await openLinkDevice(accountDevice);
+  await pressButton(accountDevice, 'Get a link code');
+  const code = await accountDevice.getByTestId('account-code').innerText();
+  await pressButton(accountDevice, 'Back');
 
-  await openLinkDevice(guest);
-  await enterLinkCode(guest, code);
-  await guest.getByText('This device is now linked').waitFor();
+  await openLinkDevice(joiningDevice);
+  await enterLinkCode(joiningDevice, code);
+  await joiningDevice.getByText('This device is now linked').waitFor();
 };

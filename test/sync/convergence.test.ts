@@ -63,9 +63,9 @@ const checkSteps = async (steps: Step[], clockOffsetsMs: number[]) => {
   const devices = await launchLinkedDevices();
   const deviceOffsetsMs = devices.map((_, index) => clockOffsetsMs[index] ?? 0);
   const history = createEditHistory();
-  const host = devices[0]!;
-  history.recordEdit(host, 0, () =>
-    addChecklist(host, ['a', 'b'], addCruise(host)),
+  const firstDevice = devices[0]!;
+  history.recordEdit(firstDevice, 0, () =>
+    addChecklist(firstDevice, ['a', 'b'], addCruise(firstDevice)),
   );
   await syncInOrder(...devices);
 

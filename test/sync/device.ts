@@ -38,11 +38,14 @@ export const relaunchDevice = async (device: Device): Promise<Device> => {
   return launchDevice(device.services);
 };
 
-export const linkDevices = async (host: Device, guest: Device) => {
-  const {code} = await host
+export const linkDevices = async (
+  accountDevice: Device,
+  joiningDevice: Device,
+) => {
+  const {code} = await accountDevice
     .dispatch(api.endpoints.createLinkCode.initiate(undefined, {track: false}))
     .unwrap();
-  await guest.dispatch(joinAccount('link', code));
+  await joiningDevice.dispatch(joinAccount('link', code));
 };
 
 export const syncInOrder = async (...devices: Device[]) => {

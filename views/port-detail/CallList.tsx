@@ -1,8 +1,6 @@
-import {useState} from 'react';
 import {useIntl} from 'react-intl';
 import type {PortEvent} from '../../api/generated';
-import {Button} from '../../components/Button';
-import {ListCard} from '../../components/Card';
+import {CollapsibleListCard} from '../../components/CollapsibleListCard';
 import {CallRow} from './CallRow';
 import {messages} from './messages';
 import {useCallTime} from './useCallTime';
@@ -18,8 +16,6 @@ interface Props {
 export const CallList = ({calls, timeZone}: Props) => {
   const {formatMessage} = useIntl();
   const describeTime = useCallTime(timeZone);
-  const [isExpanded, setIsExpanded] = useState(false);
-  const shownCalls = isExpanded ? calls : calls.slice(0, COLLAPSED_ROW_COUNT);
 
   const getSubtitle = ({actual, kind, origin, source}: PortEvent) => {
     if (actual) {
@@ -32,8 +28,10 @@ export const CallList = ({calls, timeZone}: Props) => {
   };
 
   return (
-    <ListCard>
-      {shownCalls.map(call => {
+    <CollapsibleListCard
+      collapsedRowCount={COLLAPSED_ROW_COUNT}
+      expandLabel={formatMessage(messages.showAll, {count: calls.length})}>
+      {calls.map(call => {
         const {time, day} = describeTime(call.time);
         return (
           <CallRow
@@ -45,13 +43,6 @@ export const CallList = ({calls, timeZone}: Props) => {
           />
         );
       })}
-      {shownCalls.length < calls.length && (
-        <Button
-          variant="plain"
-          label={formatMessage(messages.showAll, {count: calls.length})}
-          onPress={() => setIsExpanded(true)}
-        />
-      )}
-    </ListCard>
+    </CollapsibleListCard>
   );
 };

@@ -1,6 +1,7 @@
 import {useIntl} from 'react-intl';
 import type {DockedShip} from '../../api/generated';
 import {ListCard} from '../../components/Card';
+import {EmptyCard} from '../../components/EmptyCard';
 import {Section} from '../../components/Section';
 import {shipMessages} from '../../components/ships/messages';
 import {formatAge} from '../../components/ships/shipText';
@@ -9,7 +10,6 @@ import {useNow} from '../../components/useNow';
 import {isStale} from '../../helpers/staleness';
 import {estimateGuestCount} from './cachedPortCalls';
 import {CallRow} from './CallRow';
-import {EmptyCard} from './EmptyCard';
 import {messages} from './messages';
 import {useCallTime} from './useCallTime';
 

@@ -1,12 +1,12 @@
 import {useState} from 'react';
 import {useIntl} from 'react-intl';
 import type {PortEvent} from '../../api/generated';
+import {EmptyCard} from '../../components/EmptyCard';
 import {InlineError} from '../../components/InlineError';
 import {Section} from '../../components/Section';
 import {SegmentedControl} from '../../components/SegmentedControl';
 import {SkeletonList} from '../../components/Skeleton';
 import {CallList} from './CallList';
-import {EmptyCard} from './EmptyCard';
 import {messages} from './messages';
 
 interface Props {

@@ -7,6 +7,7 @@ import {MiniMap} from '../../components/map/MiniMap';
 import {Text} from '../../components/Text';
 import {useNow} from '../../components/useNow';
 import {useTimeFormatter} from '../../components/useUnits';
+import {formatTimeZone} from '../../helpers/dateFormat';
 import type {Port} from '../../store/ports';
 import {messages} from './messages';
 
@@ -21,7 +22,7 @@ interface Props {
 export const PortSummary = ({port, dockedShips}: Props) => {
   const {formatMessage} = useIntl();
   const time = useTimeFormatter()(useNow(), port.timeZone);
-  const zone = port.timeZone.replace(/_/g, ' ');
+  const zone = formatTimeZone(port.timeZone);
   const {name, country} = port;
   const coordinates = formatMessage(messages.coordinates, {
     lat: Math.abs(port.lat).toFixed(2),

@@ -1,6 +1,7 @@
 import {useIntl} from 'react-intl';
 import {StyleSheet, View} from 'react-native';
 import {useListPortWebcamsQuery, type Webcam} from '../../api/generated';
+import {EmptyCard} from '../../components/EmptyCard';
 import {InlineError} from '../../components/InlineError';
 import {useNavigation} from '../../components/navigation/useNavigation';
 import {OceanScene, SEA_COLOR, SKY_COLOR} from '../../components/OceanScene';
@@ -9,7 +10,6 @@ import {SkeletonList} from '../../components/Skeleton';
 import {Text} from '../../components/Text';
 import {Touchable} from '../../components/Touchable';
 import {radii, themes} from '../../theme/theme';
-import {EmptyCard} from './EmptyCard';
 import {messages} from './messages';
 
 /** The tile shows artwork: a camera's host is contacted only once the user opens it. */

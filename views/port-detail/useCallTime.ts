@@ -1,5 +1,5 @@
 import {useIntl} from 'react-intl';
-import {useNow} from '../../components/useNow';
+import {useToday} from '../../components/useToday';
 import {useTimeFormatter} from '../../components/useUnits';
 import {countDaysBetween} from '../../helpers/calendarDates';
 import {formatDate, getLocalDate} from '../../helpers/dateFormat';
@@ -15,7 +15,7 @@ const DAY_MESSAGES = new Map([
 export const useCallTime = (timeZone: string) => {
   const {formatMessage} = useIntl();
   const formatTime = useTimeFormatter();
-  const today = getLocalDate(useNow(), timeZone);
+  const today = useToday(timeZone);
   return (instant: string) => {
     const date = getLocalDate(instant, timeZone);
     const dayMessage = DAY_MESSAGES.get(countDaysBetween(today, date));

@@ -7,16 +7,15 @@ import {Button} from '../../components/Button';
 import {Field} from '../../components/forms/Field';
 import {PickerField} from '../../components/forms/PickerField';
 import {Sheet} from '../../components/Sheet';
-import {useNow} from '../../components/useNow';
-import {formatDate, getLocalDate} from '../../helpers/dateFormat';
-import {useServices} from '../../services/useServices';
+import {useToday} from '../../components/useToday';
+import {formatDate} from '../../helpers/dateFormat';
 import {MIN_TOUCH_SIZE, radii} from '../../theme/theme';
 import {messages} from './messages';
 import {listUpcomingMonths} from './upcomingMonths';
 
 export const MonthField = ({style}: {style: StyleProp<ViewStyle>}) => {
   const {formatMessage} = useIntl();
-  const today = getLocalDate(useNow(), useServices().device.getTimeZone());
+  const today = useToday();
   const [{value}, , {setValue}] = useField<string>('month');
   const [isOpen, setIsOpen] = useState(false);
   return (

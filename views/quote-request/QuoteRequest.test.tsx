@@ -104,3 +104,13 @@ test('Retry queues a failed request on the server again', async () => {
 
   expect(await getVisibleScreen().findByText('Sent')).toBeVisible();
 });
+
+test('requests after the third are listed on request', async () => {
+  const quotes = ['1', '2', '3', '4'].map(id => createStubQuote({id}));
+  const {openScreen} = await launchApp({replies: {'GET /quotes': quotes}});
+  await openScreen('QuoteRequest');
+
+  fireEvent.press(await getVisibleScreen().findByText('Show all 4 requests'));
+
+  expect(getVisibleScreen().getAllByText('Sent')).toHaveLength(4);
+});

@@ -9,32 +9,24 @@ import {Banner} from '../../components/Banner';
 import {Button} from '../../components/Button';
 import {Card} from '../../components/Card';
 import {EmptyState} from '../../components/EmptyState';
-import {commonMessages} from '../../components/messages';
 import {useNavigation} from '../../components/navigation/useNavigation';
-import {useServices} from '../../services/useServices';
+import {useDialogs} from '../../components/useDialogs';
 import {messages} from './messages';
 
 export const RecoveryCodeCard = () => {
   const {formatMessage} = useIntl();
-  const {dialogs} = useServices();
+  const {requestConfirmation} = useDialogs();
   const {closeScreen} = useNavigation();
   const [createCode, {data, error, isLoading}] =
     useCreateRecoveryCodeMutation();
 
   const confirmCreation = async () => {
-    const choice = await dialogs.showDialog({
+    const isConfirmed = await requestConfirmation({
       title: formatMessage(messages.confirmTitle),
       message: formatMessage(messages.confirmBody),
-      buttons: [
-        {
-          choice: 'cancel',
-          label: formatMessage(commonMessages.cancel),
-          style: 'cancel',
-        },
-        {choice: 'create', label: formatMessage(messages.confirm)},
-      ],
+      confirmLabel: formatMessage(messages.confirm),
     });
-    if (choice === 'create') {
+    if (isConfirmed) {
       createCode();
     }
   };

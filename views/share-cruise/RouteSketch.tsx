@@ -15,7 +15,7 @@ export const RouteSketch = ({voyage}: {voyage: Voyage}) => {
   if (!camera) {
     return null;
   }
-  const project = (coordinate: Coordinate) => {
+  const projectToSketch = (coordinate: Coordinate) => {
     const {x, y} = getScreenOffset(camera, coordinate);
     return {cx: x + SIZE.width / 2, cy: y + SIZE.height / 2};
   };
@@ -27,7 +27,7 @@ export const RouteSketch = ({voyage}: {voyage: Voyage}) => {
         viewBox={`0 0 ${SIZE.width} ${SIZE.height}`}>
         <Polyline
           points={route
-            .map(project)
+            .map(projectToSketch)
             .map(({cx, cy}) => `${cx},${cy}`)
             .join(' ')}
           fill="none"
@@ -37,7 +37,12 @@ export const RouteSketch = ({voyage}: {voyage: Voyage}) => {
           strokeLinecap="round"
         />
         {voyage.stops.map((stop, index) => (
-          <Circle key={index} {...project(stop)} r={4.5} fill={STOP_COLOR} />
+          <Circle
+            key={index}
+            {...projectToSketch(stop)}
+            r={4.5}
+            fill={STOP_COLOR}
+          />
         ))}
       </Svg>
     </View>

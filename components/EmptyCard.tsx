@@ -1,5 +1,5 @@
-import {Card} from '../../components/Card';
-import {Text} from '../../components/Text';
+import {Card} from './Card';
+import {Text} from './Text';
 
 /** One sentence in place of a section's list. */
 export const EmptyCard = ({text}: {text: string}) => (
