@@ -5,11 +5,15 @@ import hashlib
 
 from fastapi import Request, Response
 
+# Levels of gzip.
+FASTEST_LEVEL = 1
+BALANCED_LEVEL = 6
+
 
 class PreparedJson:
-    def __init__(self, body: bytes) -> None:
+    def __init__(self, body: bytes, compression_level: int = BALANCED_LEVEL) -> None:
         self.body = body
-        self.gzipped_body = gzip.compress(body, compresslevel=6, mtime=0)
+        self.gzipped_body = gzip.compress(body, compression_level, mtime=0)
         # Weak, because both encodings share it. Derived from the content, so that all API
         # processes agree on it.
         self.etag = f'W/"{hashlib.blake2b(body, digest_size=12).hexdigest()}"'

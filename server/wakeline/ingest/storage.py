@@ -13,7 +13,7 @@ from wakeline.ports.service import load_ports
 from wakeline.ships.models import ShipRow, TrackPointRow
 from wakeline.ships.revisions import announce_revision, stamp_changed_rows, start_revision
 from wakeline.ships.rows import COORDINATE_DECIMALS, apply_state
-from wakeline.ships.service import upsert_ships
+from wakeline.ships.service import update_ship_rows, upsert_ships
 from wakeline.ships.tracker import FleetChanges
 from wakeline.unix_time import convert_to_datetime
 
@@ -44,6 +44,7 @@ def save_changes(pipeline: Pipeline) -> None:
             if row.id in ids_with_new_calls:
                 row.details_revision = revision
         stamp_changed_rows(rows, revision)
+        update_ship_rows(session, [row for row in rows if row.revision == revision])
     changes.clear()
     announce_revision()
 

@@ -6,7 +6,7 @@ from datetime import UTC, datetime
 
 from pydantic_core import to_json
 
-from wakeline.api.prepared_json import PreparedJson
+from wakeline.api.prepared_json import BALANCED_LEVEL, PreparedJson
 from wakeline.ships.bounding_box import BoundingBox
 from wakeline.ships.models import ShipRow
 from wakeline.ships.rows import build_ship, is_expired
@@ -81,18 +81,24 @@ class Fleet:
 
     def find_entries(self, box: BoundingBox) -> list[FleetEntry]:
         """Return the ships in `box`, sorted so that all API processes compute the same ETag."""
-        return [
-            entry
-            for _, entry in sorted(self.entries.items())
+        ship_ids = [
+            ship_id
+            for ship_id, entry in self.entries.items()
             if entry.ship.lat is not None
             and entry.ship.lon is not None
             and box.contains_point(entry.ship.lat, entry.ship.lon)
         ]
+        return [self.entries[ship_id] for ship_id in sorted(ship_ids)]
 
-    def prepare_json(self, key: Hashable, build_body: Callable[[], bytes]) -> PreparedJson:
+    def prepare_json(
+        self,
+        key: Hashable,
+        build_body: Callable[[], bytes],
+        compression_level: int = BALANCED_LEVEL,
+    ) -> PreparedJson:
         """Return the body for `key`, which is built and compressed at most once per update."""
         if key not in self._prepared_bodies:
             if len(self._prepared_bodies) >= MAX_PREPARED_BODIES:
                 self._prepared_bodies.clear()
-            self._prepared_bodies[key] = PreparedJson(build_body())
+            self._prepared_bodies[key] = PreparedJson(build_body(), compression_level)
         return self._prepared_bodies[key]

@@ -7,6 +7,7 @@ from fastapi import APIRouter, HTTPException, Path, Query, Request, Response
 from pydantic import AwareDatetime, Field
 from pydantic_core import to_json
 
+from wakeline.api.prepared_json import BALANCED_LEVEL, FASTEST_LEVEL
 from wakeline.database import open_session
 from wakeline.port_calls.schemas import PortCall
 from wakeline.port_calls.service import load_ship_calls
@@ -59,7 +60,9 @@ async def list_ships(request: Request) -> Response:
         box = WHOLE_WORLD if bbox is None else BoundingBox.parse_text(bbox)
     except ValueError:
         raise HTTPException(422, f"bbox must be {BBOX_FORMAT}") from None
-    body = fleet.prepare_json(box, lambda: join_entries(fleet.find_entries(box)))
+    # A box is rarely requested twice, so its compression time is not shared.
+    level = BALANCED_LEVEL if box == WHOLE_WORLD else FASTEST_LEVEL
+    body = fleet.prepare_json(box, lambda: join_entries(fleet.find_entries(box)), level)
     return body.build_response(request)
 
 
