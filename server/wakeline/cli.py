@@ -60,6 +60,8 @@ def run_api(
         host=host,
         port=port,
         workers=workers,
+        # uvloop accepts one connection per iteration, so a busy process stalls new clients.
+        loop="asyncio",
         access_log=False,
         log_config=None,
         server_header=False,

@@ -23,7 +23,7 @@ class Settings(EnvironmentSettings):
     """Settings of every process."""
 
     database_url: str = Field(repr=False)
-    database_pool_size: int = Field(default=20, ge=1)
+    database_pool_size: int = Field(default=12, ge=1)
     redis_url: str = Field(repr=False)
     redis_key_prefix: str = "wakeline:"
 

@@ -4,8 +4,10 @@ from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 from typing import Any
 
+from anyio.to_thread import current_default_thread_limiter
 from fastapi import FastAPI
 from starlette.middleware.gzip import GZipMiddleware
+from starlette.routing import Route
 
 from wakeline.accounts.router import router as accounts_router
 from wakeline.accounts.tokens import TokenAuthority
@@ -16,9 +18,11 @@ from wakeline.api.health import router as health_router
 from wakeline.api.rate_limits import AccountRateLimit
 from wakeline.logs import configure_logging
 from wakeline.photos.router import router as photos_router
+from wakeline.ports.router import list_ports
 from wakeline.ports.router import router as ports_router
 from wakeline.quotes.router import router as quotes_router
-from wakeline.settings import ApiSettings
+from wakeline.settings import ApiSettings, get_settings
+from wakeline.ships.router import list_ships
 from wakeline.ships.router import router as ships_router
 from wakeline.sync.router import router as sync_router
 from wakeline.voyages.router import router as voyages_router
@@ -26,6 +30,10 @@ from wakeline.weather.router import router as weather_router
 
 # A router or route that needs more passes its own `max_body_size`.
 DEFAULT_MAX_BODY_BYTES = 16 * 1024
+
+# Matched first, as plain Starlette routes: these handlers take no parameters, and FastAPI's
+# dependency resolution would be a third of their time. Their routers still document them.
+HOT_ROUTES = {"/ships": list_ships, "/ports": list_ports}
 
 # Matched in order, so the most requested routers come first.
 ROUTERS = [
@@ -43,7 +51,10 @@ ROUTERS = [
 
 
 @asynccontextmanager
-async def provide_authentication(app: FastAPI) -> AsyncIterator[dict[str, Any]]:
+async def run_lifespan(app: FastAPI) -> AsyncIterator[dict[str, Any]]:
+    # One thread per MySQL connection. Further requests wait in order, and not in the connection
+    # pool, whose timeout would fail them. More threads would only contend for the GIL.
+    current_default_thread_limiter().total_tokens = get_settings().database_pool_size
     settings = ApiSettings()
     yield {
         "token_authority": TokenAuthority(settings.jwt_secret.get_secret_value()),
@@ -57,7 +68,7 @@ def create_app() -> FastAPI:
     app = FastAPI(
         title="Wakeline",
         version="1.0.0",
-        lifespan=provide_authentication,
+        lifespan=run_lifespan,
         generate_unique_id_function=lambda route: route.name,
         openapi_url=None,
         # Spans would record query strings, and looking for an exporter slows every request.
@@ -68,6 +79,8 @@ def create_app() -> FastAPI:
     )
     app.add_middleware(AuthenticationMiddleware)
     add_exception_handlers(app)
+    for path, handler in HOT_ROUTES.items():
+        app.routes.append(Route(path, handler, max_body_size=DEFAULT_MAX_BODY_BYTES))
     for router in ROUTERS:
         app.include_router(router, max_body_size=DEFAULT_MAX_BODY_BYTES)
     return app
