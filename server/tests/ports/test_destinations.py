@@ -221,3 +221,12 @@ def test_any_text_gives_a_known_port_or_none(text, lat, lon):
 @given(st.from_regex(r"[A-Z0-9 ,.-]{0,14}", fullmatch=True), LATITUDES, LONGITUDES)
 def test_the_origin_never_changes_the_destination(origin, lat, lon):
     assert resolve_port_id(f"{origin}>ESBCN", (lat, lon)) == "ESBCN"
+
+
+@pytest.mark.parametrize(("text", "expected_id"), [("BODOE", "NOBOO"), ("FLAAM", "NOFLA")])
+def test_resolves_a_digraph_for_a_diacritic(text, expected_id):
+    assert resolve_port_id(text, NORTH_SEA) == expected_id
+
+
+def test_ignores_a_nordic_word_for_harbour():
+    assert resolve_port_id("STOCKHOLM HAMN", NORTH_SEA) == "SESTO"

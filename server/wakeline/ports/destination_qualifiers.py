@@ -48,8 +48,8 @@ _INFORMAL_QUALIFIERS = {
 
 _FILLER_WORDS = frozenset(
     normalize_text(
-        "anch, anchor, anchorage, berth, city, cruise, dock, for, harbor, harbour, hbr, island, "
-        "isl, of, off, pier, port, quay, road, roads, terminal, the"
+        "anch, anchor, anchorage, berth, city, cruise, dock, for, hafen, hamn, harbor, harbour, "
+        "havn, hbr, hrb, island, isl, of, off, pier, port, quay, road, roads, terminal, the"
     ).split()
 )
 

@@ -18,6 +18,8 @@ REGULAR_CRUISE_TIER = 2
 
 _LOCODE = re.compile(r"[A-Z]{2}[A-Z2-9]{3}")
 _CONSONANTS = re.compile(r"[a-z][^aeiou\d]{2}")
+# AIS has no diacritics, so Nordic and German crews write "BODOE" and "FLAAM".
+_DIGRAPHS = str.maketrans({"å": "aa", "ä": "ae", "ö": "oe", "ø": "oe", "ü": "ue"})
 _ABBREVIATIONS = {
     "fort": "ft",
     "point": "pt",
@@ -90,7 +92,8 @@ class PortNameIndex:
         for code in codes:
             self._ports_by_location[code[2:].lower()].append(port)
         for name in (port.name, *(alias for alias in port.aliases if alias not in codes)):
-            for key in _list_name_keys(normalize_text(name).split()):
-                self._ports_by_key[key].append(port)
+            for spelling in {name.lower(), name.lower().translate(_DIGRAPHS)}:
+                for key in _list_name_keys(normalize_text(spelling).split()):
+                    self._ports_by_key[key].append(port)
         if port.cruise_tier >= REGULAR_CRUISE_TIER:
             self._regular_ports.append((normalize_text(port.name).replace(" ", ""), port))
