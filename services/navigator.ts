@@ -59,9 +59,9 @@ export interface Navigator {
 
   setTabsRoot(tabs: Tab[]): Promise<void>;
   setScreenRoot(name: RouteName): Promise<void>;
-  /** Pushes or presents a screen above the visible one. */
+  /** Pushes or presents a screen above the visible one, unless another is already opening. */
   openScreen(...route: RouteArguments): void;
-  /** Closes the screen and everything pushed above it. */
+  /** Closes the visible screen. Does nothing if `screenId` is closing or closed. */
   closeScreen(screenId: string): Promise<void>;
   /** Shows the tab's first screen, with `route` above it when given. */
   openTab(name: TabName, route?: RouteArguments): Promise<void>;

@@ -1,13 +1,18 @@
 import {BackHandler} from 'react-native';
 import {Navigation} from 'react-native-navigation';
 import type {Navigator} from '../../services/navigator';
-import {getBackOptions} from './options';
 
 const BACK_BUTTON_ID = 'RNN.back';
 
+interface BackInterception extends Pick<Navigator, 'interceptBack'> {
+  isIntercepted(screenId: string): boolean;
+}
+
+/** `onChange` is called when a screen gains or loses an interceptor. */
 export const createBackInterception = (
   getVisibleScreenId: () => string | null,
-): Navigator['interceptBack'] => {
+  onChange: (screenId: string) => void,
+): BackInterception => {
   let interceptors: {screenId: string; onBack: () => void}[] = [];
 
   const findLatestInterceptor = (screenId: string | null) =>
@@ -28,15 +33,16 @@ export const createBackInterception = (
     }
   });
 
-  return (screenId, onBack) => {
-    const interceptor = {screenId, onBack};
-    interceptors.push(interceptor);
-    Navigation.mergeOptions(screenId, getBackOptions(true));
-    return () => {
-      interceptors = interceptors.filter(each => each !== interceptor);
-      if (!findLatestInterceptor(screenId)) {
-        Navigation.mergeOptions(screenId, getBackOptions(false));
-      }
-    };
+  return {
+    isIntercepted: screenId => findLatestInterceptor(screenId) !== undefined,
+    interceptBack: (screenId, onBack) => {
+      const interceptor = {screenId, onBack};
+      interceptors.push(interceptor);
+      onChange(screenId);
+      return () => {
+        interceptors = interceptors.filter(each => each !== interceptor);
+        onChange(screenId);
+      };
+    },
   };
 };

@@ -60,7 +60,8 @@ export const getScreenOptions = ({
     title: {fontFamily: fonts.semiBold, fontSize: 17, alignment: 'center'},
     backButton: {showTitle: false, testID: 'top-bar-back'},
   },
-  bottomTabs: {visible: presentation === 'root'},
+  // iOS 26 draws behind its floating tab bar by default, which would cover the map's attribution.
+  bottomTabs: {visible: presentation === 'root', drawBehind: false},
 });
 
 export const TAB_BAR_OPTIONS: Options = {
@@ -113,7 +114,13 @@ export const getTopBarOptions = ({
   },
 });
 
-export const getBackOptions = (isIntercepted: boolean): Options => ({
+/** Android rebuilds the back button from the merged options alone, so they carry both values. */
+export const getBackOptions = (
+  {colors}: Theme,
+  isIntercepted: boolean,
+): Options => ({
   popGesture: !isIntercepted,
-  topBar: {backButton: {popStackOnPress: !isIntercepted}},
+  topBar: {
+    backButton: {color: colors.primary, popStackOnPress: !isIntercepted},
+  },
 });

@@ -1,27 +1,29 @@
-import {useEffect} from 'react';
-import {Appearance} from 'react-native';
+import {Appearance, Keyboard} from 'react-native';
 import {Navigation, type Layout} from 'react-native-navigation';
-import {SafeAreaProvider} from 'react-native-safe-area-context';
 import {createObservable} from '../../helpers/observable';
-import type {Navigator, RegisteredScreen} from '../../services/navigator';
+import type {Navigator} from '../../services/navigator';
 import type {RouteName, TabName} from '../../services/routes';
-import type {ThemePreference} from '../../theme/theme';
+import {themes, type ThemePreference} from '../../theme/theme';
 import {createBackInterception} from './backInterceptors';
 import {
-  getScreenOptions,
+  getBackOptions,
   getTabOptions,
   getThemeOptions,
   getTopBarOptions,
   TAB_BAR_OPTIONS,
 } from './options';
+import {createScreenRegistry} from './screenRegistry';
+import {createTransitionGuard} from './transitionGuard';
 
 const TAB_BAR_ID = 'tab-bar';
 
 export const createNativeNavigator = (): Navigator => {
-  let screens: Record<RouteName, RegisteredScreen>;
   let tabNames: TabName[] = [];
+  let currentTheme = themes.light;
   let themePreference: ThemePreference = 'system';
-  const mountedScreens = new Map<string, RegisteredScreen>();
+  const {mountedScreens, registerScreens, isModal, createLayout} =
+    createScreenRegistry();
+  const runTransition = createTransitionGuard();
   const visibleScreenId = createObservable<string | null>(null);
   const launchCount = createObservable(0);
 
@@ -33,58 +35,41 @@ export const createNativeNavigator = (): Navigator => {
     visibleScreenId.setValue(componentId),
   );
 
-  const registerScreen = (name: string, screen: RegisteredScreen) => {
-    const Root = (props: {componentId: string; params?: object}) => {
-      const {componentId, params = {}} = props;
-      useEffect(() => {
-        mountedScreens.set(componentId, screen);
-        return () => {
-          mountedScreens.delete(componentId);
-        };
-      }, [componentId]);
-      return (
-        <SafeAreaProvider>
-          <screen.Component screenId={componentId} params={params} />
-        </SafeAreaProvider>
+  const updateBackButton = (screenId: string) => {
+    if (mountedScreens.get(screenId)?.presentation === 'push') {
+      Navigation.mergeOptions(
+        screenId,
+        getBackOptions(currentTheme, isIntercepted(screenId)),
       );
-    };
-    Navigation.registerComponent(name, () => Root);
+    }
   };
-
-  const createLayout = (
-    name: RouteName,
-    params?: object,
-    id?: string,
-  ): Layout => ({
-    component: {
-      id,
-      name,
-      passProps: {params},
-      options: getScreenOptions(screens[name]),
-    },
-  });
+  const {interceptBack, isIntercepted} = createBackInterception(
+    visibleScreenId.getValue,
+    updateBackButton,
+  );
 
   const openScreenAbove = (
     screenId: string,
     name: RouteName,
     params?: object,
   ) => {
+    // Android would leave the keyboard open over the new screen.
+    Keyboard.dismiss();
     const layout = createLayout(name, params);
-    return screens[name].presentation === 'modal'
+    return isModal(name)
       ? Navigation.showModal({stack: {children: [layout]}})
       : Navigation.push(screenId, layout);
   };
 
   const setRoot = async (root: Layout) => {
+    // Defaults are dropped when they are set before the launch event or without an activity.
+    Navigation.setDefaultOptions(getThemeOptions(currentTheme));
     await Navigation.dismissAllModals();
     await Navigation.setRoot({root});
   };
 
   return {
-    registerScreens: registeredScreens => {
-      screens = registeredScreens;
-      Object.entries(screens).forEach(entry => registerScreen(...entry));
-    },
+    registerScreens,
     subscribeToLaunch: listener => {
       if (launchCount.getValue() > 0) {
         listener();
@@ -92,6 +77,7 @@ export const createNativeNavigator = (): Navigator => {
       return launchCount.subscribe(listener);
     },
     applyTheme: (theme, preference) => {
+      currentTheme = theme;
       if (preference !== themePreference) {
         themePreference = preference;
         // Alerts, pickers and the keyboard follow the native colour scheme.
@@ -100,12 +86,15 @@ export const createNativeNavigator = (): Navigator => {
         );
       }
       Navigation.setDefaultOptions(getThemeOptions(theme));
-      mountedScreens.forEach(({hasDarkHeader}, screenId) =>
+      // A tab is mounted on its first visit, but has its bar item from the start.
+      for (const screenId of new Set([...tabNames, ...mountedScreens.keys()])) {
+        const hasDarkHeader = mountedScreens.get(screenId)?.hasDarkHeader;
         Navigation.mergeOptions(
           screenId,
           getThemeOptions(theme, hasDarkHeader),
-        ),
-      );
+        );
+        updateBackButton(screenId);
+      }
     },
     setTabsRoot: tabs => {
       tabNames = tabs.map(tab => tab.name);
@@ -119,17 +108,27 @@ export const createNativeNavigator = (): Navigator => {
         bottomTabs: {id: TAB_BAR_ID, children, options: TAB_BAR_OPTIONS},
       });
     },
-    setScreenRoot: name => setRoot({stack: {children: [createLayout(name)]}}),
+    setScreenRoot: name => {
+      tabNames = [];
+      return setRoot({stack: {children: [createLayout(name)]}});
+    },
     openScreen: (...[name, params]) => {
       const screenId = visibleScreenId.getValue();
       if (screenId) {
-        openScreenAbove(screenId, name, params);
+        runTransition(`open from ${screenId}`, () =>
+          openScreenAbove(screenId, name, params),
+        );
       }
     },
     closeScreen: async screenId => {
-      await (mountedScreens.get(screenId)?.presentation === 'modal'
-        ? Navigation.dismissModal(screenId)
-        : Navigation.pop(screenId));
+      const screen = mountedScreens.get(screenId);
+      if (screen) {
+        await runTransition(`close ${screenId}`, () =>
+          screen.presentation === 'modal'
+            ? Navigation.dismissModal(screenId)
+            : Navigation.pop(screenId),
+        );
+      }
     },
     openTab: async (name, route) => {
       await Navigation.dismissAllModals();
@@ -155,6 +154,6 @@ export const createNativeNavigator = (): Navigator => {
       );
       return () => subscription.remove();
     },
-    interceptBack: createBackInterception(visibleScreenId.getValue),
+    interceptBack,
   };
 };
