@@ -1,8 +1,9 @@
-import {BottomSheetModalProvider} from '@gorhom/bottom-sheet';
 import type {PropsWithChildren} from 'react';
 import {RawIntlProvider} from 'react-intl';
 import {StyleSheet, useColorScheme} from 'react-native';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
+import {KeyboardAvoidance} from '../components/KeyboardAvoidance';
+import {SheetHost} from '../components/SheetHost';
 import {ToastHost} from '../components/toast/ToastHost';
 import {intl} from '../i18n/intl';
 import {useAppSelector} from '../store/hooks';
@@ -10,7 +11,7 @@ import {selectThemePreference} from '../store/settings';
 import {resolveTheme} from '../theme/theme';
 import {ThemeContext} from '../theme/useTheme';
 
-/** Gives a screen its theme, messages, gestures, sheets and toasts. */
+/** Gives a screen its theme, messages, gestures, keyboard avoidance, sheets and toasts. */
 export const ScreenShell = ({children}: PropsWithChildren) => {
   const preference = useAppSelector(selectThemePreference);
   const theme = resolveTheme(preference, useColorScheme());
@@ -19,8 +20,10 @@ export const ScreenShell = ({children}: PropsWithChildren) => {
       <RawIntlProvider value={intl}>
         <GestureHandlerRootView
           style={[styles.root, {backgroundColor: theme.colors.background}]}>
-          <BottomSheetModalProvider>{children}</BottomSheetModalProvider>
-          <ToastHost />
+          <KeyboardAvoidance>
+            <SheetHost>{children}</SheetHost>
+            <ToastHost />
+          </KeyboardAvoidance>
         </GestureHandlerRootView>
       </RawIntlProvider>
     </ThemeContext>

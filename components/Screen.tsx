@@ -1,20 +1,13 @@
 import type {PropsWithChildren, ReactNode, Ref} from 'react';
 import {
-  KeyboardAvoidingView,
-  Platform,
   RefreshControl,
   ScrollView,
-  useWindowDimensions,
   View,
   type ScrollViewProps,
 } from 'react-native';
-import {
-  useSafeAreaFrame,
-  useSafeAreaInsets,
-} from 'react-native-safe-area-context';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {SCREEN_MARGIN} from '../theme/theme';
 import {createThemedStyles, useTheme} from '../theme/useTheme';
-import {useScreen} from './navigation/useScreen';
 import {Text} from './Text';
 
 interface ScreenProps extends PropsWithChildren {
@@ -22,27 +15,19 @@ interface ScreenProps extends PropsWithChildren {
   footer?: ReactNode;
 }
 
-/** Keeps its content clear of the system bars and the keyboard. */
+/** Keeps its content clear of the system bars. */
 export const Screen = ({footer, children}: ScreenProps) => {
   const styles = useStyles();
-  const {hasTopBar} = useScreen();
   const insets = useSafeAreaInsets();
-  const barsHeight = useWindowDimensions().height - useSafeAreaFrame().height;
   return (
-    <KeyboardAvoidingView
-      // Android resizes the screen itself.
-      behavior={Platform.OS === 'ios' ? 'padding' : undefined}
-      keyboardVerticalOffset={(hasTopBar ? barsHeight : 0) - insets.bottom}
-      style={styles.fill}>
-      <View
-        style={[
-          styles.fill,
-          {paddingTop: insets.top, paddingBottom: insets.bottom},
-        ]}>
-        <View style={styles.fill}>{children}</View>
-        {!!footer && <View style={styles.footer}>{footer}</View>}
-      </View>
-    </KeyboardAvoidingView>
+    <View
+      style={[
+        styles.fill,
+        {paddingTop: insets.top, paddingBottom: insets.bottom},
+      ]}>
+      <View style={styles.fill}>{children}</View>
+      {!!footer && <View style={styles.footer}>{footer}</View>}
+    </View>
   );
 };
 

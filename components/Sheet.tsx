@@ -5,14 +5,15 @@ import {
   type BottomSheetBackdropProps,
   type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
-import {useEffect, useRef, type PropsWithChildren} from 'react';
+import {useContext, useEffect, useRef, type PropsWithChildren} from 'react';
 import {useIntl} from 'react-intl';
-import {View} from 'react-native';
+import {Keyboard, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {radii, SCREEN_MARGIN} from '../theme/theme';
 import {createThemedStyles} from '../theme/useTheme';
 import {commonMessages} from './messages';
 import {useBackInterceptor} from './navigation/useBackInterceptor';
+import {SetSheetOpenContext} from './SheetHost';
 import {Text} from './Text';
 
 // The library's own handle and background announce themselves as sliders with no value.
@@ -42,7 +43,15 @@ export const Sheet = ({title, onClose, children}: Props) => {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const sheetRef = useRef<BottomSheetModal>(null);
-  useEffect(() => sheetRef.current?.present(), []);
+  const setSheetOpen = useContext(SetSheetOpenContext);
+  useEffect(() => {
+    Keyboard.dismiss();
+    sheetRef.current?.present();
+    setSheetOpen(true);
+    return () => setSheetOpen(false);
+  }, [setSheetOpen]);
+  // The library also reports the end of the closing animation that follows an unmount.
+  const handleDismiss = () => sheetRef.current && onClose();
   useBackInterceptor(true, onClose);
   return (
     <BottomSheetModal
@@ -51,12 +60,10 @@ export const Sheet = ({title, onClose, children}: Props) => {
       accessibilityRole={null}
       accessibilityLabel={null}
       topInset={insets.top + 24}
-      keyboardBlurBehavior="restore"
-      android_keyboardInputMode="adjustResize"
       handleComponent={SheetHandle}
       backgroundComponent={SheetBackground}
       backdropComponent={SheetBackdrop}
-      onDismiss={onClose}>
+      onDismiss={handleDismiss}>
       <BottomSheetScrollView
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[

@@ -1,5 +1,5 @@
 import type {LucideIcon} from 'lucide-react-native';
-import {useState, type ComponentType, type ReactNode} from 'react';
+import {useState, type ReactNode} from 'react';
 import {TextInput, View, type TextInputProps} from 'react-native';
 import {useTheme} from '../../theme/useTheme';
 import {useInputStyles} from './styles';
@@ -9,15 +9,12 @@ export interface TextBoxProps extends TextInputProps {
   /** A button at the end of the box. */
   control?: ReactNode;
   isInvalid?: boolean;
-  /** Inside a `Sheet`, pass `BottomSheetTextInput` so that the sheet avoids the keyboard. */
-  inputComponent?: ComponentType<TextInputProps>;
 }
 
 export const TextBox = ({
   icon: Icon,
   control,
   isInvalid = false,
-  inputComponent: Input = TextInput,
   onFocus,
   onBlur,
   style,
@@ -34,7 +31,9 @@ export const TextBox = ({
         isInvalid && styles.invalid,
       ]}>
       {Icon && <Icon size={18} color={colors.textMuted} />}
-      <Input
+      <TextInput
+        // The field grows with its text. iOS then scrolls the form to keep the caret above the keyboard.
+        scrollEnabled={false}
         maxFontSizeMultiplier={2}
         placeholderTextColor={colors.textMuted}
         style={[styles.value, props.multiline && styles.multiline, style]}

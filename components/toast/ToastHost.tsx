@@ -57,6 +57,7 @@ export const ToastHost = () => {
         position="bottom"
         bottomOffset={insets.bottom + 12}
         autoHide={false}
+        avoidKeyboard={false}
         onHide={hideToast}
       />
     )
