@@ -1,6 +1,7 @@
 import {format} from 'date-fns/format';
 import {parseISO} from 'date-fns/parseISO';
-import {formatInTimeZone} from 'date-fns-tz/formatInTimeZone';
+import {toZonedTime} from 'date-fns-tz/toZonedTime';
+import {getSupportedZone} from './timeZones';
 import type {Units} from './units';
 
 /** An ISO 8601 string with an offset, or epoch milliseconds. */
@@ -42,20 +43,24 @@ export const formatDateRange = (startDate: string, endDate: string): string => {
   return `${formatDate(startDate, style)} – ${end}`;
 };
 
+/** date-fns-tz has a function of this name, but it loads all 300 modules of date-fns at launch. */
+export const formatInTimeZone = (
+  instant: Instant,
+  timeZone: string,
+  pattern: string,
+): string =>
+  format(toZonedTime(new Date(instant), getSupportedZone(timeZone)), pattern);
+
 /** Returns the `YYYY-MM-DD` date of `instant` in `timeZone`. */
 export const getLocalDate = (instant: Instant, timeZone: string): string =>
-  formatInTimeZone(new Date(instant), timeZone, 'yyyy-MM-dd');
+  formatInTimeZone(instant, timeZone, 'yyyy-MM-dd');
 
 export const formatClockTime = (
   instant: Instant,
   timeZone: string,
   clock: Units['clock'],
 ): string =>
-  formatInTimeZone(
-    new Date(instant),
-    timeZone,
-    clock === '24h' ? 'HH:mm' : 'h:mm aaa',
-  );
+  formatInTimeZone(instant, timeZone, clock === '24h' ? 'HH:mm' : 'h:mm aaa');
 
 /** Returns "America/New York" for `America/New_York`. */
 export const formatTimeZone = (timeZone: string): string =>

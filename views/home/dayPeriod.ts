@@ -1,4 +1,4 @@
-import {formatInTimeZone} from 'date-fns-tz/formatInTimeZone';
+import {formatInTimeZone} from '../../helpers/dateFormat';
 
 export const getDayPeriod = (
   nowMs: number,
