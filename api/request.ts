@@ -10,7 +10,14 @@ export const REQUEST_TIMEOUT_MS = 8000;
 
 export type ApiResult = {data: unknown} | {error: ApiError};
 
-const classifyError = ({status}: FetchBaseQueryError): ApiError => {
+const CONTENT_TOO_LARGE_STATUS = 413;
+
+const classifyError = (error: FetchBaseQueryError): ApiError => {
+  // The API's only reply that is not JSON. Any other comes from something in between.
+  const isTooLarge =
+    error.status === 'PARSING_ERROR' &&
+    error.originalStatus === CONTENT_TOO_LARGE_STATUS;
+  const status = isTooLarge ? CONTENT_TOO_LARGE_STATUS : error.status;
   if (typeof status !== 'number') {
     return {kind: 'unreachable'};
   }
