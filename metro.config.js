@@ -1,11 +1,8 @@
-const {getDefaultConfig, mergeConfig} = require('@react-native/metro-config');
+const {getDefaultConfig} = require('@react-native/metro-config');
+const {withSentryConfig} = require('@sentry/react-native/metro');
 
-/**
- * Metro configuration
- * https://reactnative.dev/docs/metro
- *
- * @type {import('@react-native/metro-config').MetroConfig}
- */
-const config = {};
-
-module.exports = mergeConfig(getDefaultConfig(__dirname), config);
+// Adds debug ids to the source maps, and leaves out the parts of Sentry that only a browser runs.
+module.exports = withSentryConfig(getDefaultConfig(__dirname), {
+  includeWebFeedback: false,
+  includeWebReplay: false,
+});
