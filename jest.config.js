@@ -19,16 +19,33 @@ const UNTRANSPILED_PACKAGES = [
   'uuid',
 ];
 
-module.exports = {
+const createProject = platform => ({
+  displayName: platform,
+  haste: {defaultPlatform: platform, platforms: ['android', 'ios', 'native']},
   preset: '@react-native/jest-preset',
   resolver: './test/jest/resolver.js',
-  testMatch: ['**/*.test.ts?(x)'],
   modulePathIgnorePatterns: ['<rootDir>/out', '<rootDir>/server/.venv'],
-  setupFiles: ['react-native-gesture-handler/jestSetup'],
+  setupFiles: [
+    './test/jest/hermes.js',
+    'react-native-gesture-handler/jestSetup',
+  ],
   setupFilesAfterEnv: ['./test/jest/setup.js'],
-  testTimeout: 60_000,
   transform: {'^.+\\.(m?js|tsx?)$': 'babel-jest'},
   transformIgnorePatterns: [
     `node_modules/(?!(${UNTRANSPILED_PACKAGES.join('|')}))`,
+  ],
+});
+
+module.exports = {
+  testTimeout: 60_000,
+  projects: [
+    {
+      ...createProject('ios'),
+      testMatch: ['**/*.test.ts?(x)', '!**/android*.test.tsx'],
+    },
+    {
+      ...createProject('android'),
+      testMatch: ['<rootDir>/test/phone/*.test.ts?(x)'],
+    },
   ],
 };

@@ -3,17 +3,16 @@ import {Keyboard} from 'react-native';
 import {Navigation, type Options} from 'react-native-navigation';
 import {getTabs} from '../../app/tabs';
 import {setTheme} from '../../store/settings';
-import {getVisibleScreen, launchApp} from '../../test/jest/launchApp';
+import {clearNavigationRoot, getVisibleScreen, launchApp} from '../../test/jest/launchApp';
 import {themes} from '../../theme/theme';
 import {createNativeNavigator} from './navigator';
 
 const {colors: darkColors} = themes.dark;
 
-const spyOnMergedOptions = () => {
-  const spy = spyOn(Navigation, 'mergeOptions');
-  return (screenId: string | null): Options[] =>
-    spy.mock.calls.filter(([id]) => id === screenId).map(call => call[1]);
-};
+const push = jest.const pop = jest.const mergeOptions = jest.const setDefaultOptions = jest.const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss');
+
+const getMergedOptions = (screenId: string | null): Options[] =>
+  mergeOptions.mock.calls.filter(([id]) => id === screenId).map(call => call[1]);
 
 const launchEditedForm = async () => {
   const app = await launchApp();
@@ -23,19 +22,10 @@ const launchEditedForm = async () => {
   return {...app, screenId: app.services.navigator.getVisibleScreenId()};
 };
 
-// jest.restoreAllMocks would also reset React Native's own mocks.
-const spies: jest.SpyInstance[] = [];
-const spyOn = ((object: never, method: never) => {
-  const spy = jest.spyOn(object, method);
-  spies.push(spy);
-  return spy;
-}) as typeof jest.spyOn;
-
-afterEach(() => spies.splice(0).forEach(spy => spy.mockRestore()));
+beforeEach(() => jest.clearAllMocks());
 
 test('a double tap opens one screen', async () => {
   const {navigator} = (await launchApp()).services;
-  const push = spyOn(Navigation, 'push');
 
   await act(async () => {
     navigator.openScreen('Units');
@@ -50,7 +40,6 @@ test('a double tap closes one screen', async () => {
   await openScreen('About');
   await openScreen('Licences');
   const screenId = services.navigator.getVisibleScreenId()!;
-  const pop = spyOn(Navigation, 'pop');
 
   await act(async () => {
     services.navigator.closeScreen(screenId);
@@ -66,23 +55,21 @@ test('closing a screen that has already closed does nothing', async () => {
   const screenId = services.navigator.getVisibleScreenId()!;
   await act(() => services.navigator.closeScreen(screenId));
 
-  await expect(services.navigator.closeScreen(screenId)).resolves.toBe(
-    undefined,
-  );
+  await services.navigator.closeScreen(screenId);
+
+  expect(pop).toHaveBeenCalledTimes(1);
 });
 
 test('opening a screen closes the keyboard', async () => {
   const {openScreen} = await launchApp();
-  const dismiss = spyOn(Keyboard, 'dismiss');
 
   await openScreen('Units');
 
-  expect(dismiss).toHaveBeenCalledTimes(1);
+  expect(dismissKeyboard).toHaveBeenCalledTimes(1);
 });
 
 test('a theme change keeps the back button of an edited form intercepted', async () => {
   const {store, screenId} = await launchEditedForm();
-  const getMergedOptions = spyOnMergedOptions();
 
   await act(async () => store.dispatch(setTheme('dark')));
 
@@ -99,15 +86,14 @@ describe('with no screen mounted', () => {
     navigator.registerScreens(
       Object.fromEntries(getTabs().map(({name}) => [name, screen])) as never,
     );
-    spyOn(Navigation, 'setRoot').mockResolvedValue('');
-    spyOn(Navigation, 'mergeOptions').mockImplementation();
     return navigator;
   };
+
+  afterEach(clearNavigationRoot);
 
   test('a theme change reaches the tabs that were never visited', async () => {
     const navigator = createIdleNavigator();
     await navigator.setTabsRoot(getTabs());
-    const getMergedOptions = spyOnMergedOptions();
 
     navigator.applyTheme(themes.dark, 'system');
 
@@ -121,7 +107,7 @@ describe('with no screen mounted', () => {
   test('each new root gets the theme, which a recreated activity has lost', async () => {
     const navigator = createIdleNavigator();
     navigator.applyTheme(themes.dark, 'system');
-    const setDefaultOptions = spyOn(Navigation, 'setDefaultOptions');
+    setDefaultOptions.mockClear();
 
     await navigator.setTabsRoot(getTabs());
 

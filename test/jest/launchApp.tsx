@@ -20,13 +20,14 @@ import type {RouteArguments, TabName} from '../../services/routes';
 import type {Services} from '../../services/services';
 import {createFakeServices} from '../fakes/services';
 import {startStubApi, type Replies} from '../stub-api/server';
+import {withLazyTabs} from './lazyTabs';
 
 mockNativeComponents();
 
 let stopRunningApp: (() => Promise<void>) | null = null;
 
 /** The mock keeps its layout between launches, and would mount the previous app's screens again. */
-const clearNavigationRoot = async () => {
+export const clearNavigationRoot = async () => {
   Navigation.registerComponent('Blank', () => () => null);
   await Navigation.setRoot({root: {component: {name: 'Blank'}}});
 };
@@ -69,7 +70,7 @@ export const launchApp = async <Overrides extends Partial<Services> = {}>({
   await stopApp();
   const api = await startStubApi(replies);
   const services = {
-    ...createFakeServices(api.url, createNativeNavigator()),
+    ...createFakeServices(api.url, withLazyTabs(createNativeNavigator())),
     ...(overrides as Overrides),
   };
   const setOffline = (value: boolean) => {

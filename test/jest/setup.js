@@ -1,7 +1,13 @@
 const {configure} = require('@testing-library/react-native');
+require('../../i18n/polyfills');
 
 // Screens wait on a real HTTP server, which is slow on a busy machine.
 configure({asyncUtilTimeout: 10_000});
+
+// The app updates from timers and sockets, as on a phone, which no test can wrap in act().
+beforeAll(() => {
+  global.IS_REACT_ACT_ENVIRONMENT = false;
+});
 
 // React Native provides this global; Node 20 does not.
 global.WebSocket = require('ws');
@@ -20,10 +26,17 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   measureItemLayout: () => ({x: 0, y: 0, width: 400, height: 60}),
 }));
 
-// react-native-navigation's mock calls a deprecated function of remx on import.
+const IGNORED_WARNINGS = [
+  // react-native-navigation's mock calls a deprecated function of remx on import.
+  '[remx]',
+  // react-native-draggable-flatlist imports it.
+  'InteractionManager has been deprecated',
+  // The bottom sheet looks for a native view, and the test renderer has none.
+  "Couldn't find the scrollable node handle id",
+];
 const writeWarning = console.warn;
 console.warn = (...args) => {
-  if (!String(args[0]).startsWith('[remx]')) {
+  if (!IGNORED_WARNINGS.some(prefix => String(args[0]).startsWith(prefix))) {
     writeWarning(...args);
   }
 };
