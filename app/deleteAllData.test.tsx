@@ -42,6 +42,8 @@ const fillAndDelete = async () => {
   return {...app, privatePattern: new RegExp(`${PRIVATE_TEXT}|${cruiseId}`)};
 };
 
+afterEach(() => jest.restoreAllMocks());
+
 test('no stored key or value identifies the deleted data', async () => {
   const {
     services: {storage},
@@ -72,6 +74,7 @@ test('a table that failed to load at launch does not return at the next one', as
   } = await launchApp();
   await act(async () => addCruise(firstStore));
   await stopApp();
+  jest.spyOn(console, 'error').mockImplementation(() => {});
   const unreadableStorage = {
     ...storage,
     getMany: () => Promise.reject(new Error('The read failed.')),

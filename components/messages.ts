@@ -10,6 +10,7 @@ export const commonMessages = createMessages('common', {
   done: 'Done',
   edit: 'Edit',
   keepEditing: 'Keep editing',
+  knots: 'kn',
   loading: 'Loading',
   offlineBody: 'Check your connection, then try again.',
   offlineTitle: 'You’re offline',

@@ -6,10 +6,10 @@ import {runSync} from '../store/sync/runSync';
 export const useSyncRefresh = () => {
   const dispatch = useAppDispatch();
   const [isRefreshing, setIsRefreshing] = useState(false);
-  const refresh = async () => {
+  const syncNow = async () => {
     setIsRefreshing(true);
     await dispatch(runSync());
     setIsRefreshing(false);
   };
-  return {isRefreshing, refresh};
+  return {isRefreshing, syncNow};
 };

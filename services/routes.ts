@@ -33,8 +33,7 @@ export interface RouteParams {
 
   /** Edits `cruiseId`, or creates a cruise that starts with the ship `shipId`. */
   CruiseEditor: {cruiseId?: string; shipId?: string};
-  /** Shows the lists of `cruiseId`, or all lists. */
-  Checklists: {cruiseId?: string};
+  Checklists: NoParams;
   Checklist: {listId: string};
 
   CruiseDetail: {cruiseId: string};

@@ -15,8 +15,8 @@ import {selectServerTimestamp} from '../../store/sync/tables';
 import type {ColorRole} from '../../theme/theme';
 import {IconTile} from '../IconTile';
 import {ListRow} from '../ListRow';
+import {useTimeFormatter} from '../useTimeFormatter';
 import {useToday} from '../useToday';
-import {useTimeFormatter} from '../useUnits';
 import {syncMessages as messages} from './messages';
 
 interface Summary {
@@ -75,7 +75,7 @@ const useSummary = (): Summary => {
 const useLastSyncText = (): string => {
   const {formatMessage} = useIntl();
   const timeZone = useServices().device.getTimeZone();
-  const formatTime = useTimeFormatter();
+  const {formatTime} = useTimeFormatter();
   const today = useToday(timeZone);
   const timestamp = useAppSelector(selectServerTimestamp);
   if (timestamp === 0) {

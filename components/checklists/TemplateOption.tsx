@@ -1,10 +1,8 @@
-import Circle from 'lucide-react-native/icons/circle';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
 import {useIntl} from 'react-intl';
 import type {ChecklistTemplate} from '../../store/checklists';
-import {useTheme} from '../../theme/useTheme';
 import {IconTile} from '../IconTile';
 import {ListRow} from '../ListRow';
+import {RadioMark} from '../RadioMark';
 import {checklistMessages, templateMessages} from './messages';
 import {TEMPLATES} from './templates';
 
@@ -16,7 +14,6 @@ interface Props {
 
 export const TemplateOption = ({template, isSelected, onSelect}: Props) => {
   const {formatMessage} = useIntl();
-  const {colors} = useTheme();
   const {icon, items} = TEMPLATES[template];
   return (
     <ListRow
@@ -27,13 +24,7 @@ export const TemplateOption = ({template, isSelected, onSelect}: Props) => {
       subtitle={formatMessage(checklistMessages.templateItemCount, {
         count: items.length,
       })}
-      trailing={
-        isSelected ? (
-          <CircleCheck size={24} color={colors.primary} />
-        ) : (
-          <Circle size={24} color={colors.textMuted} />
-        )
-      }
+      trailing={<RadioMark isSelected={isSelected} />}
       onPress={onSelect}
     />
   );

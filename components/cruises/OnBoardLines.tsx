@@ -5,6 +5,7 @@ import {useIntl} from 'react-intl';
 import {StyleSheet, View} from 'react-native';
 import type {Ship} from '../../api/generated';
 import {hasPosition, type Coordinate} from '../../helpers/geo';
+import {joinDetails} from '../../helpers/joinDetails';
 import {getCurrentStatus} from '../../helpers/staleness';
 import {getVoyageLeg} from '../../helpers/voyageLeg';
 import {useAppSelector} from '../../store/hooks';
@@ -20,7 +21,6 @@ import {useUnits} from '../useUnits';
 import {messages as weatherMessages} from '../weather/messages';
 import {useWeather} from '../weather/useWeather';
 import {formatWeatherSummary} from '../weather/weatherText';
-import {joinDetails} from './countdownText';
 import {HeroLine} from './HeroLine';
 import {cruiseMessages} from './messages';
 

@@ -18,7 +18,3 @@ export const formatCountdown = (
 
 export const formatNights = (intl: IntlShape, cruise: CruiseDates): string =>
   intl.formatMessage(cruiseMessages.nights, {count: countNights(cruise)});
-
-/** Joins the details that are present with a middle dot. */
-export const joinDetails = (details: (string | null | undefined)[]): string =>
-  details.filter(Boolean).join(' · ');

@@ -3,14 +3,14 @@ import {IconButton} from '../IconButton';
 import {useFavourite, type NamedFavouriteTarget} from './useFavourite';
 
 export const FavouriteStar = (target: NamedFavouriteTarget) => {
-  const {isFavourite, label, toggle} = useFavourite(target);
+  const {isFavourite, label, toggleStar} = useFavourite(target);
   return (
     <IconButton
       icon={Star}
       label={label}
       color={isFavourite ? 'star' : 'textMuted'}
       isFilled={isFavourite}
-      onPress={toggle}
+      onPress={toggleStar}
     />
   );
 };

@@ -25,7 +25,7 @@ export const useFavourite = ({kind, refId, name}: NamedFavouriteTarget) => {
   return {
     isFavourite,
     label: formatMessage(isFavourite ? messages.remove : messages.add, {name}),
-    toggle: () => {
+    toggleStar: () => {
       haptics.playImpact();
       dispatch(toggleFavourite({kind, refId}));
     },
@@ -37,11 +37,11 @@ export const useFavouriteButton = (
   target: NamedFavouriteTarget,
 ): TopBarAction => {
   const {colors} = useTheme();
-  const {isFavourite, label, toggle} = useFavourite(target);
+  const {isFavourite, label, toggleStar} = useFavourite(target);
   return {
     label,
     icon: isFavourite ? 'star-filled' : 'star',
     color: isFavourite ? colors.star : colors.primary,
-    onPress: toggle,
+    onPress: toggleStar,
   };
 };

@@ -26,12 +26,12 @@ const LINE_SAMPLE_SPACING = 6;
 export const createObstacles = (markers: Coordinate[], radius: number) =>
   markers.map(({lat, lon}) => ({lat, lon, radius}));
 
-const boxesOverlap = (a: Box, b: Box): boolean =>
+const hasOverlap = (a: Box, b: Box): boolean =>
   Math.abs(a.x - b.x) < a.halfWidth + b.halfWidth &&
   Math.abs(a.y - b.y) < a.halfHeight + b.halfHeight;
 
 const countOverlaps = (box: Box, others: readonly Box[]): number =>
-  others.filter(other => boxesOverlap(box, other)).length;
+  others.filter(other => hasOverlap(box, other)).length;
 
 const createSquare = (center: Point, radius: number): Box => ({
   ...center,

@@ -1,9 +1,9 @@
 import {useIntl, type IntlShape} from 'react-intl';
 import type {Ship} from '../../api/generated';
+import {joinDetails} from '../../helpers/joinDetails';
 import {isStale} from '../../helpers/staleness';
 import {useAppSelector} from '../../store/hooks';
 import {selectPortById} from '../../store/ports';
-import {joinDetails} from '../cruises/countdownText';
 import type {TopBarAction} from '../navigation/useTopBar';
 import {formatActivity, formatLineAndAge, formatSpeed} from '../ships/shipText';
 import {sharingMessages} from './messages';

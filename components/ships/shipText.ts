@@ -1,6 +1,7 @@
 import type {IntlShape} from 'react-intl';
 
 import type {Ship} from '../../api/generated';
+import {joinDetails} from '../../helpers/joinDetails';
 import {getAge, isStale} from '../../helpers/staleness';
 import {shipMessages, statusMessages} from './messages';
 
@@ -49,7 +50,7 @@ export const formatLineAndAge = (
   const freshness =
     formatStaleness(intl, ship, now) ??
     intl.formatMessage(shipMessages.updated, {age});
-  return `${ship.line} · ${freshness}`;
+  return joinDetails([ship.line, freshness]);
 };
 
 /** Describes a ship with a recent fix. `portName` is the name of `ship.portId`. */

@@ -1,7 +1,6 @@
 import {useIntl} from 'react-intl';
 
 import {useNow} from '../useNow';
-import {useTimeFormatter} from '../useUnits';
 import {countDaysBetween} from '../../helpers/calendarDates';
 import {
   type DateStyle,
@@ -9,6 +8,7 @@ import {
   getLocalDate,
 } from '../../helpers/dateFormat';
 import {useServices} from '../../services/useServices';
+import {useTimeFormatter} from '../useTimeFormatter';
 import {shipMessages} from './messages';
 
 /** Returns the shortest style that is unambiguous for a date this far from today. */
@@ -23,7 +23,7 @@ const getDateStyle = (distanceDays: number): DateStyle => {
 export const usePortTime = () => {
   const {formatMessage} = useIntl();
   const {device} = useServices();
-  const formatTime = useTimeFormatter();
+  const {formatTime} = useTimeFormatter();
   const now = useNow();
 
   return (instant: string, portTimeZone: string | undefined) => {

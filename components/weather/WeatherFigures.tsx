@@ -6,6 +6,7 @@ import type {Weather} from '../../api/generated';
 import {getCompassPoint} from '../../helpers/geo';
 import {getSeaState} from '../../helpers/seaState';
 import {Figure, FigureRow} from '../Figure';
+import {commonMessages} from '../messages';
 import {useUnits} from '../useUnits';
 import {messages, seaStateMessages, unitMessages} from './messages';
 import {formatTemperature, formatWaveHeight} from './weatherText';
@@ -26,7 +27,7 @@ export const WeatherFigures = ({weather}: {weather: Weather}) => {
       <Figure
         icon={Wind}
         value={formatNumber(Math.round(windKn))}
-        unit={formatMessage(unitMessages.knots)}
+        unit={formatMessage(commonMessages.knots)}
         label={formatMessage(messages.wind, {
           direction: getCompassPoint(windDirDeg),
         })}

@@ -17,7 +17,6 @@ export const unitMessages = createMessages('weather.units', {
   celsius: '°C',
   fahrenheit: '°F',
   feet: 'ft',
-  knots: 'kn',
   metres: 'm',
 });
 

@@ -1,5 +1,6 @@
 import type {IntlShape} from 'react-intl';
 import type {Weather} from '../../api/generated';
+import {joinDetails} from '../../helpers/joinDetails';
 import {
   convertLength,
   convertTemperature,
@@ -45,5 +46,5 @@ export const formatWeatherSummary = (
     height: formatWaveHeight(intl, waveM, units),
     unit: intl.formatMessage(unitMessages[units.length]),
   });
-  return `${summary} · ${waves}`;
+  return joinDetails([summary, waves]);
 };

@@ -3,16 +3,14 @@ import {StyleSheet, View} from 'react-native';
 import {Card} from '../../components/Card';
 import {TEMPLATES} from '../../components/checklists/templates';
 import {useChecklistProgress} from '../../components/checklists/useChecklistProgress';
-import {
-  formatCountdown,
-  joinDetails,
-} from '../../components/cruises/countdownText';
+import {formatCountdown} from '../../components/cruises/countdownText';
 import {cruiseMessages} from '../../components/cruises/messages';
 import {useCountdown} from '../../components/cruises/useCountdown';
 import {IconTile} from '../../components/IconTile';
 import {ProgressBar} from '../../components/ProgressBar';
 import {Text} from '../../components/Text';
 import {formatDate} from '../../helpers/dateFormat';
+import {joinDetails} from '../../helpers/joinDetails';
 import type {Checklist} from '../../store/checklists';
 import {selectCruiseById, type Cruise} from '../../store/cruises';
 import {useAppSelector} from '../../store/hooks';

@@ -13,17 +13,14 @@ import {useTopBar} from '../../components/navigation/useTopBar';
 import {Screen} from '../../components/Screen';
 import {SectionHeader} from '../../components/Section';
 import {formatDate} from '../../helpers/dateFormat';
-import type {RouteParams} from '../../services/routes';
 import {useAppSelector} from '../../store/hooks';
 import {SCREEN_MARGIN} from '../../theme/theme';
 import {selectChecklistEntries, type ChecklistEntry} from './checklistEntries';
 import {messages} from './messages';
 
-export const Checklists = ({cruiseId}: RouteParams['Checklists']) => {
+export const Checklists = () => {
   const {formatMessage} = useIntl();
-  const entries = useAppSelector(state =>
-    selectChecklistEntries(state, cruiseId),
-  );
+  const entries = useAppSelector(selectChecklistEntries);
   const [isCreating, setIsCreating] = useState(false);
   const createAction = {
     label: formatMessage(checklistMessages.newChecklist),
@@ -72,7 +69,7 @@ export const Checklists = ({cruiseId}: RouteParams['Checklists']) => {
       />
       {isCreating && (
         <NewChecklistSheet
-          cruiseId={cruiseId ?? null}
+          cruiseId={null}
           onClose={() => setIsCreating(false)}
         />
       )}

@@ -5,7 +5,6 @@ import {
   type Checklist,
 } from '../../store/checklists';
 import {selectCruises, type Cruise} from '../../store/cruises';
-import type {RootState} from '../../store/store';
 
 export type ChecklistEntry = {key: string} & (
   | {type: 'header'; cruise: Cruise | null}
@@ -29,24 +28,16 @@ const createGroup = (
         })),
       ];
 
-/** The lists of `cruiseId`. Without it: the standalone lists, then each cruise's, latest departure first. */
+/** The standalone lists, then each cruise's, latest departure first. */
 export const selectChecklistEntries = createSelector(
-  [
-    selectChecklists,
-    selectStandaloneChecklists,
-    selectCruises,
-    (_state: RootState, cruiseId: string | undefined) => cruiseId,
-  ],
-  (lists, standaloneLists, cruises, cruiseId) => [
-    ...createGroup(null, cruiseId ? [] : standaloneLists),
-    ...cruises
-      .filter(cruise => !cruiseId || cruise.id === cruiseId)
-      .reverse()
-      .flatMap(cruise =>
-        createGroup(
-          cruise,
-          lists.filter(list => list.cruiseId === cruise.id),
-        ),
+  [selectChecklists, selectStandaloneChecklists, selectCruises],
+  (lists, standaloneLists, cruises) => [
+    ...createGroup(null, standaloneLists),
+    ...[...cruises].reverse().flatMap(cruise =>
+      createGroup(
+        cruise,
+        lists.filter(list => list.cruiseId === cruise.id),
       ),
+    ),
   ],
 );

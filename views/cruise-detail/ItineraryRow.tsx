@@ -3,8 +3,8 @@ import {View} from 'react-native';
 import {useNavigation} from '../../components/navigation/useNavigation';
 import {Text} from '../../components/Text';
 import {Touchable} from '../../components/Touchable';
-import {useTimeFormatter} from '../../components/useUnits';
-import {formatDate, getLocalDate} from '../../helpers/dateFormat';
+import {useTimeFormatter} from '../../components/useTimeFormatter';
+import {getLocalDate} from '../../helpers/dateFormat';
 import type {ItineraryEntry} from '../../helpers/itinerary';
 import {MIN_TOUCH_SIZE} from '../../theme/theme';
 import {createThemedStyles} from '../../theme/useTheme';
@@ -13,25 +13,25 @@ import {messages} from './messages';
 /** Returns "Left Sat 9 Jan, 16:32", "Sun 10 Jan, 08:05 – 17:00" and so on, in port time. */
 const useTimesText = (entry: ItineraryEntry): string | null => {
   const {formatMessage} = useIntl();
-  const formatTime = useTimeFormatter();
+  const {formatTime, formatDateTime} = useTimeFormatter();
   const {port, status, arrivedAt, departedAt} = entry;
   const getDate = (instant: string) => getLocalDate(instant, port.timeZone);
-  const formatDateTime = (instant: string) =>
-    `${formatDate(getDate(instant), 'weekdayDayMonth')}, ${formatTime(instant, port.timeZone)}`;
+  const formatPortTime = (instant: string) =>
+    formatDateTime(instant, 'weekdayDayMonth', port.timeZone);
 
   if (arrivedAt && departedAt) {
     const departure =
       getDate(arrivedAt) === getDate(departedAt)
         ? formatTime(departedAt, port.timeZone)
-        : formatDateTime(departedAt);
-    return `${formatDateTime(arrivedAt)} – ${departure}`;
+        : formatPortTime(departedAt);
+    return `${formatPortTime(arrivedAt)} – ${departure}`;
   }
   if (arrivedAt) {
     const message = status === 'next' ? messages.due : messages.arrived;
-    return formatMessage(message, {time: formatDateTime(arrivedAt)});
+    return formatMessage(message, {time: formatPortTime(arrivedAt)});
   }
   if (departedAt) {
-    return formatMessage(messages.left, {time: formatDateTime(departedAt)});
+    return formatMessage(messages.left, {time: formatPortTime(departedAt)});
   }
   return status === 'next' ? formatMessage(messages.nextPort) : null;
 };

@@ -5,7 +5,6 @@ import {Card} from '../../components/Card';
 import {
   formatCountdown,
   formatNights,
-  joinDetails,
 } from '../../components/cruises/countdownText';
 import {useCountdown} from '../../components/cruises/useCountdown';
 import {Figure, FigureRow} from '../../components/Figure';
@@ -18,6 +17,7 @@ import {countNights} from '../../helpers/countdown';
 import {formatDateRange} from '../../helpers/dateFormat';
 import {hasPosition, type Coordinate} from '../../helpers/geo';
 import type {ItineraryEntry} from '../../helpers/itinerary';
+import {joinDetails} from '../../helpers/joinDetails';
 import type {Cruise} from '../../store/cruises';
 import {messages} from './messages';
 

@@ -147,6 +147,16 @@ describe('a saved cruise', () => {
     ]);
   });
 
+  test('stays linked to its ship when a typo is corrected', async () => {
+    const {getCruises} = await openSavedCruise({shipId: '9230115'});
+    await fillField('Ship', 'Noordamm');
+    await fillField('Ship', 'Noordam');
+
+    await pressTopBarButton('Save');
+
+    expect(getCruises()).toMatchObject([{shipId: '9230115'}]);
+  });
+
   test('loses the ports that are removed', async () => {
     const {getCruises} = await openSavedCruise({
       embarkPortId: 'USMIA',

@@ -10,10 +10,8 @@ import {useNavigation} from '../../components/navigation/useNavigation';
 import {useTopBar} from '../../components/navigation/useTopBar';
 import {Screen, ScrollContent} from '../../components/Screen';
 import {showToast} from '../../components/toast/toast';
-import {useNow} from '../../components/useNow';
-import {getLocalDate} from '../../helpers/dateFormat';
+import {useToday} from '../../components/useToday';
 import type {RouteParams} from '../../services/routes';
-import {useServices} from '../../services/useServices';
 import {selectCruiseById} from '../../store/cruises';
 import {selectShipById} from '../../store/fleet';
 import {useAppDispatch, useAppSelector} from '../../store/hooks';
@@ -35,7 +33,7 @@ export const CruiseEditor = ({
   const dispatch = useAppDispatch();
   const {closeScreen} = useNavigation();
   const scrollRef = useRef<ScrollView>(null);
-  const today = getLocalDate(useNow(), useServices().device.getTimeZone());
+  const today = useToday();
   const cruise = useAppSelector(state =>
     cruiseId ? selectCruiseById(state, cruiseId) : undefined,
   );

@@ -3,21 +3,21 @@ import {useIntl} from 'react-intl';
 import {Button} from '../../components/Button';
 import {commonMessages} from '../../components/messages';
 import {useNavigation} from '../../components/navigation/useNavigation';
+import {useDialogs} from '../../components/useDialogs';
 import type {DialogButton} from '../../services/dialogs';
-import {useServices} from '../../services/useServices';
 import {selectCruiseChecklists} from '../../store/checklists';
 import type {Cruise} from '../../store/cruises';
 import {deleteCruise} from '../../store/deleteCruise';
 import {useAppDispatch, useAppSelector} from '../../store/hooks';
 import {messages} from './messages';
 
-type Choice = 'cancel' | 'keepLists' | 'deleteLists';
+type Choice = 'keepLists' | 'deleteLists';
 
 /** Asks for confirmation and, if the cruise has checklists, whether to keep them. */
 export const DeleteCruiseButton = ({cruise}: {cruise: Cruise}) => {
   const {formatMessage} = useIntl();
   const dispatch = useAppDispatch();
-  const {dialogs} = useServices();
+  const {requestChoice} = useDialogs();
   const {closeScreen} = useNavigation();
   const listCount = useAppSelector(
     state => selectCruiseChecklists(state, cruise.id).length,
@@ -46,22 +46,15 @@ export const DeleteCruiseButton = ({cruise}: {cruise: Cruise}) => {
               style: 'destructive',
             },
           ];
-    const choice = await dialogs.showDialog<Choice>({
+    const choice = await requestChoice({
       title: formatMessage(messages.deleteTitle, {shipName: cruise.shipName}),
       message: formatMessage(
         listCount > 0 ? messages.deleteWithListsBody : messages.deleteBody,
         {listCount},
       ),
-      buttons: [
-        {
-          choice: 'cancel',
-          label: formatMessage(commonMessages.cancel),
-          style: 'cancel',
-        },
-        ...deleteButtons,
-      ],
+      buttons: deleteButtons,
     });
-    if (choice === 'keepLists' || choice === 'deleteLists') {
+    if (choice !== null) {
       dispatch(
         deleteCruise({id: cruise.id, keepLists: choice === 'keepLists'}),
       );

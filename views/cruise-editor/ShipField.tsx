@@ -13,10 +13,16 @@ import {messages} from './messages';
 export const ShipField = () => {
   const {formatMessage} = useIntl();
   const {openScreen} = useNavigation();
-  const {setValues} = useFormikContext<CruiseFormValues>();
+  const {initialValues, setValues} = useFormikContext<CruiseFormValues>();
 
   const selectShip: RouteParams['ShipPicker']['onSelect'] = ship =>
     setValues(values => ({...values, ...ship, line: ship.line ?? values.line}));
+
+  const changeName = (shipName: string) => {
+    const shipId =
+      shipName === initialValues.shipName ? initialValues.shipId : null;
+    setValues(values => ({...values, shipName, shipId}));
+  };
 
   return (
     <TextField
@@ -26,9 +32,7 @@ export const ShipField = () => {
       icon={Ship}
       autoCapitalize="words"
       autoCorrect={false}
-      onChangeText={shipName =>
-        setValues(values => ({...values, shipName, shipId: null}))
-      }
+      onChangeText={changeName}
       // Leaving the empty field for the picker is not an error.
       onBlur={undefined}
       control={

@@ -3,6 +3,7 @@ import {useIntl} from 'react-intl';
 import {StyleSheet, View} from 'react-native';
 import type {Ship} from '../../api/generated';
 import {Card} from '../../components/Card';
+import {commonMessages} from '../../components/messages';
 import {useNavigation} from '../../components/navigation/useNavigation';
 import {ShipIcon} from '../../components/ships/ShipIcon';
 import {formatSpeed} from '../../components/ships/shipText';
@@ -11,7 +12,6 @@ import {Text} from '../../components/Text';
 import {Touchable} from '../../components/Touchable';
 import {useNow} from '../../components/useNow';
 import {isStale} from '../../helpers/staleness';
-import {messages} from './messages';
 
 export const FavouriteShipCard = memo(({ship}: {ship: Ship}) => {
   const intl = useIntl();
@@ -29,7 +29,7 @@ export const FavouriteShipCard = memo(({ship}: {ship: Ship}) => {
             <Text variant="figure" color={speedColor}>
               {formatSpeed(intl, ship.speedKn)}
               <Text variant="caption" color="textMuted">
-                {`\u2009${intl.formatMessage(messages.knots)}`}
+                {`\u2009${intl.formatMessage(commonMessages.knots)}`}
               </Text>
             </Text>
           )}

@@ -41,7 +41,7 @@ export const Home = () => {
         isRefreshing={sync.isRefreshing}
         onRefresh={() => {
           fleet.refresh();
-          sync.refresh();
+          sync.syncNow();
         }}>
         <FleetBanner error={fleet.error} />
         <CountdownSection />

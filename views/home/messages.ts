@@ -9,7 +9,6 @@ export const messages = createMessages('home', {
   findShipBody: 'Star one to see its speed here',
   findShipTitle: 'Follow a ship',
   fleetError: 'Ship positions can’t be loaded right now.',
-  knots: 'kn',
   locationDeniedBody: 'Pick a point on the map instead',
   locationDeniedTitle: 'Location is off',
   locationFailedTitle: 'Couldn’t find where you are',

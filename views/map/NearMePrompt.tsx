@@ -73,7 +73,7 @@ const NoLocationSheet = ({nearMe}: {nearMe: NearMe}) => {
           label={formatMessage(
             isDenied ? messages.openSettings : commonMessages.retry,
           )}
-          onPress={isDenied ? openSettings : nearMe.locate}
+          onPress={isDenied ? openSettings : nearMe.requestLocation}
         />
       </EmptyState>
     </Sheet>

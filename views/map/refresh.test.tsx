@@ -21,7 +21,7 @@ const launchWithFakeClock = async (
     );
   const advanceClock = (seconds: number) =>
     act(() => jest.advanceTimersByTimeAsync(seconds * 1000));
-  const advance = async (seconds: number) => {
+  const advanceTime = async (seconds: number) => {
     await advanceClock(seconds);
     await awaitRequests();
   };
@@ -30,13 +30,13 @@ const launchWithFakeClock = async (
   jest.useFakeTimers({
     doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'],
   });
-  await advance(30);
+  await advanceTime(30);
   await pressTab('Map');
-  await advance(1);
+  await advanceTime(1);
   const initialCount = app.api.getRequests(CHANGES).length;
   return {
     ...app,
-    advance,
+    advanceTime,
     advanceClock,
     countRefreshes: () => app.api.getRequests(CHANGES).length - initialCount,
   };
@@ -52,10 +52,10 @@ const createMove = (shipId: string, lat: number, lon: number): ShipChanges => ({
 afterEach(() => jest.useRealTimers());
 
 test('positions refresh every 60 seconds', async () => {
-  const {advance, countRefreshes} = await launchWithFakeClock();
+  const {advanceTime, countRefreshes} = await launchWithFakeClock();
   const counts = [];
   for (const seconds of [58, 3, 61]) {
-    await advance(seconds);
+    await advanceTime(seconds);
     counts.push(countRefreshes());
   }
   expect(counts).toEqual([0, 1, 2]);
@@ -70,16 +70,16 @@ test('a refresh asks only for the changes since the last one', async () => {
 });
 
 test('refreshing stops on another tab', async () => {
-  const {advance, countRefreshes} = await launchWithFakeClock();
+  const {advanceTime, countRefreshes} = await launchWithFakeClock();
   await pressTab('More');
-  await advance(130);
+  await advanceTime(130);
   expect(countRefreshes()).toBe(0);
 });
 
 test('refreshing stops in the background', async () => {
-  const {advance, countRefreshes, store} = await launchWithFakeClock();
+  const {advanceTime, countRefreshes, store} = await launchWithFakeClock();
   await act(async () => store.dispatch(appBackgrounded()));
-  await advance(130);
+  await advanceTime(130);
   expect(countRefreshes()).toBe(0);
 });
 
@@ -91,21 +91,21 @@ test('a refresh that takes over 8 seconds shows the offline banner', async () =>
 });
 
 test('tiles that do not load within 8 seconds show a banner', async () => {
-  const {advance} = await launchWithFakeClock({
+  const {advanceTime} = await launchWithFakeClock({
     services: {map: createFakeMap({hasTiles: false})},
   });
-  await advance(8);
+  await advanceTime(8);
   expect(getVisibleScreen().getByText(/^The map isn’t loading/)).toBeTruthy();
 });
 
 test('a refresh stores only the fleet cache', async () => {
-  const {api, services, advance} = await launchWithFakeClock();
+  const {api, services, advanceTime} = await launchWithFakeClock();
   const {storage} = services;
   const before = await storage.getMany(await storage.getAllKeys());
   const setItem = jest.spyOn(storage, 'setItem');
   api.replies[CHANGES] = createMove('9829930', 23.5, -83.3);
-  await advance(61);
-  await advance(1);
+  await advanceTime(61);
+  await advanceTime(1);
   const after = await storage.getMany(await storage.getAllKeys());
   expect(Object.keys(after).filter(key => after[key] !== before[key])).toEqual([
     'persist:fleet',
@@ -129,7 +129,7 @@ describe('with 3,000 ships and 4,000 ports', () => {
 
   test('a refresh re-renders only the marker of the ship that moved', async () => {
     const map = createFakeMap();
-    const {api, advance} = await launchWithFakeClock({
+    const {api, advanceTime} = await launchWithFakeClock({
       replies,
       services: {map},
     });
@@ -141,7 +141,7 @@ describe('with 3,000 ships and 4,000 ports', () => {
     );
     api.replies[CHANGES] = createMove(id, lat + 0.001, lon);
     map.renderedMarkerLabels.length = 0;
-    await advance(61);
+    await advanceTime(61);
     expect(map.renderedMarkerLabels).toEqual(['Ship 0, Line 0']);
   });
 });

@@ -110,7 +110,7 @@ export const useMapState = (size: Size) => {
     closeSheets();
     if (nearMe.status === 'off') {
       setSelectedLines([]);
-      nearMe.locate();
+      nearMe.requestLocation();
     } else {
       nearMe.stop();
     }

@@ -17,7 +17,7 @@ export const useNearMe = () => {
   const {location} = useServices();
   const [state, setState] = useState<NearMeState>({status: 'off'});
 
-  const locate = async () => {
+  const requestLocation = async () => {
     const pendingState: NearMeState = {status: 'locating'};
     setState(pendingState);
     const result = await locateDevice(location, {canPrompt: true});
@@ -33,7 +33,7 @@ export const useNearMe = () => {
 
   return {
     ...state,
-    locate,
+    requestLocation,
     pickPoint,
     startPicking: () => setState({status: 'picking'}),
     // A sheet also reports its dismissal after the next step has replaced it.

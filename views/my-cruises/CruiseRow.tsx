@@ -3,7 +3,6 @@ import {useIntl} from 'react-intl';
 import {
   formatCountdown,
   formatNights,
-  joinDetails,
 } from '../../components/cruises/countdownText';
 import {DateTile} from '../../components/cruises/DateTile';
 import {useCountdown} from '../../components/cruises/useCountdown';
@@ -11,6 +10,7 @@ import {ListRow} from '../../components/ListRow';
 import {useNavigation} from '../../components/navigation/useNavigation';
 import {Pill} from '../../components/Pill';
 import {hasJustEnded} from '../../helpers/countdown';
+import {joinDetails} from '../../helpers/joinDetails';
 import type {Cruise} from '../../store/cruises';
 import {useAppSelector} from '../../store/hooks';
 import {selectPortById, selectPortsById} from '../../store/ports';

@@ -71,7 +71,7 @@ export const MyCruises = () => {
         getItemType={entry => entry.type}
         renderItem={renderEntry}
         refreshing={sync.isRefreshing}
-        onRefresh={sync.refresh}
+        onRefresh={sync.syncNow}
         maintainVisibleContentPosition={{disabled: true}}
         contentContainerStyle={styles.content}
       />

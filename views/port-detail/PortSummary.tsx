@@ -6,7 +6,7 @@ import {Chip} from '../../components/Chip';
 import {MiniMap} from '../../components/map/MiniMap';
 import {Text} from '../../components/Text';
 import {useNow} from '../../components/useNow';
-import {useTimeFormatter} from '../../components/useUnits';
+import {useTimeFormatter} from '../../components/useTimeFormatter';
 import {formatTimeZone} from '../../helpers/dateFormat';
 import type {Port} from '../../store/ports';
 import {messages} from './messages';
@@ -21,7 +21,7 @@ interface Props {
 
 export const PortSummary = ({port, dockedShips}: Props) => {
   const {formatMessage} = useIntl();
-  const time = useTimeFormatter()(useNow(), port.timeZone);
+  const time = useTimeFormatter().formatTime(useNow(), port.timeZone);
   const zone = formatTimeZone(port.timeZone);
   const {name, country} = port;
   const coordinates = formatMessage(messages.coordinates, {

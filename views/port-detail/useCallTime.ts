@@ -1,6 +1,6 @@
 import {useIntl} from 'react-intl';
+import {useTimeFormatter} from '../../components/useTimeFormatter';
 import {useToday} from '../../components/useToday';
-import {useTimeFormatter} from '../../components/useUnits';
 import {countDaysBetween} from '../../helpers/calendarDates';
 import {formatDate, getLocalDate} from '../../helpers/dateFormat';
 import {messages} from './messages';
@@ -14,7 +14,7 @@ const DAY_MESSAGES = new Map([
 /** Returns a function that describes an instant by the port's own clock and calendar. */
 export const useCallTime = (timeZone: string) => {
   const {formatMessage} = useIntl();
-  const formatTime = useTimeFormatter();
+  const {formatTime} = useTimeFormatter();
   const today = useToday(timeZone);
   return (instant: string) => {
     const date = getLocalDate(instant, timeZone);

@@ -4,6 +4,7 @@ import {OceanScene} from '../../components/OceanScene';
 import {Text} from '../../components/Text';
 import {formatDateRange} from '../../helpers/dateFormat';
 import {listCruisePortIds} from '../../helpers/itinerary';
+import {joinDetails} from '../../helpers/joinDetails';
 import type {Cruise} from '../../store/cruises';
 import {useAppSelector} from '../../store/hooks';
 import {selectPortsById} from '../../store/ports';
@@ -43,7 +44,7 @@ export const FinishedCruisePoster = ({cruise, voyage, summary}: Props) => {
         color="onImage"
         numberOfLines={4}
         style={styles.ports}>
-        {[...new Set(portNames)].join(' · ')}
+        {joinDetails([...new Set(portNames)])}
       </Text>
     </View>
   );

@@ -4,10 +4,7 @@ import {useIntl} from 'react-intl';
 import {StyleSheet, View} from 'react-native';
 import {Button} from '../../components/Button';
 import {CountdownCard} from '../../components/cruises/CountdownCard';
-import {
-  formatNights,
-  joinDetails,
-} from '../../components/cruises/countdownText';
+import {formatNights} from '../../components/cruises/countdownText';
 import {useCountdown} from '../../components/cruises/useCountdown';
 import {useScreenCruise} from '../../components/cruises/useScreenCruise';
 import {useVoyage} from '../../components/cruises/useVoyage';
@@ -18,6 +15,7 @@ import {SEA_COLOR} from '../../components/OceanScene';
 import {Screen, ScrollContent} from '../../components/Screen';
 import {useShare} from '../../components/sharing/useShare';
 import {Text} from '../../components/Text';
+import {joinDetails} from '../../helpers/joinDetails';
 import {type Cruise} from '../../store/cruises';
 import {radii} from '../../theme/theme';
 import {FinishedCruisePoster} from './FinishedCruisePoster';

@@ -4,17 +4,16 @@ import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right';
 import {useIntl} from 'react-intl';
 
 import type {PortCall} from '../../api/generated';
-import {Card, ListCard} from '../../components/Card';
+import {ListCard} from '../../components/Card';
+import {EmptyCard} from '../../components/EmptyCard';
 import {IconTile} from '../../components/IconTile';
 import {InlineError} from '../../components/InlineError';
 import {ListRow} from '../../components/ListRow';
 import {useNavigation} from '../../components/navigation/useNavigation';
 import {Section} from '../../components/Section';
 import {SkeletonList} from '../../components/Skeleton';
-import {Text} from '../../components/Text';
 import {useNow} from '../../components/useNow';
-import {useTimeFormatter} from '../../components/useUnits';
-import {formatDate, getLocalDate} from '../../helpers/dateFormat';
+import {useTimeFormatter} from '../../components/useTimeFormatter';
 import {messages} from './messages';
 import type {ShipVoyage} from '../../components/ships/useShipVoyage';
 
@@ -27,13 +26,10 @@ const CallRow = ({
 }) => {
   const {formatMessage} = useIntl();
   const {openScreen} = useNavigation();
-  const formatTime = useTimeFormatter();
-  const localDate = getLocalDate(time, portTimeZone);
-  const isThisYear = isSameYear(time, useNow());
-  const date = formatDate(
-    localDate,
-    isThisYear ? 'weekdayDayMonth' : 'dayMonthYear',
-  );
+  const {formatDateTime} = useTimeFormatter();
+  const dateStyle = isSameYear(time, useNow())
+    ? 'weekdayDayMonth'
+    : 'dayMonthYear';
   return (
     <ListRow
       leading={
@@ -44,7 +40,7 @@ const CallRow = ({
         )
       }
       title={formatMessage(messages.call, {kind, port: portName})}
-      subtitle={`${date}, ${formatTime(time, portTimeZone)}`}
+      subtitle={formatDateTime(time, dateStyle, portTimeZone)}
       hasChevron
       onPress={() => openScreen('PortDetail', {portId})}
     />
@@ -70,11 +66,7 @@ export const RecentCalls = ({
       );
     }
     if (calls.length === 0) {
-      return (
-        <Card isPadded>
-          <Text color="textMuted">{formatMessage(messages.callsEmpty)}</Text>
-        </Card>
-      );
+      return <EmptyCard text={formatMessage(messages.callsEmpty)} />;
     }
     return (
       <ListCard>

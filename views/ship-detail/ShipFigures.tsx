@@ -2,6 +2,7 @@ import {useIntl} from 'react-intl';
 
 import type {Ship} from '../../api/generated';
 import {Figure} from '../../components/Figure';
+import {commonMessages} from '../../components/messages';
 import {formatDistance, formatSpeed} from '../../components/ships/shipText';
 import {getCompassPoint} from '../../helpers/geo';
 import {messages} from './messages';
@@ -18,7 +19,7 @@ export const SpeedFigure = ({ship: {speedKn}}: {ship: Ship}) => {
   ) : (
     <Figure
       value={formatSpeed(intl, speedKn)}
-      unit={intl.formatMessage(messages.knots)}
+      unit={intl.formatMessage(commonMessages.knots)}
       label={label}
     />
   );

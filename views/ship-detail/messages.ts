@@ -19,7 +19,6 @@ export const messages = createMessages('shipDetail', {
   headingWithPoint: 'Heading {point}',
   imo: 'IMO number',
   inPort: 'In port',
-  knots: 'kn',
   leftAt: 'Left {time}',
   mapLabel: 'Map of the position and track of {name}',
   nauticalMiles: 'nm',

@@ -9,7 +9,7 @@ import {useNavigation} from '../../components/navigation/useNavigation';
 import {useIsScreenVisible} from '../../components/navigation/useScreen';
 import {Text} from '../../components/Text';
 import {useNow} from '../../components/useNow';
-import {useTimeFormatter} from '../../components/useUnits';
+import {useTimeFormatter} from '../../components/useTimeFormatter';
 import type {RouteParams} from '../../services/routes';
 import {useAppSelector} from '../../store/hooks';
 import {selectPortById} from '../../store/ports';
@@ -22,7 +22,7 @@ import {WebcamPlayer} from './WebcamPlayer';
 export const WebcamScreen = ({webcam}: RouteParams['Webcam']) => {
   const {formatMessage} = useIntl();
   const {closeScreen} = useNavigation();
-  const formatTime = useTimeFormatter();
+  const {formatTime} = useTimeFormatter();
   const now = useNow();
   const insets = useSafeAreaInsets();
   // A hidden player would use the user's data, and its timers would report a stall.

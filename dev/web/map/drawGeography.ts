@@ -14,7 +14,7 @@ const WORLD_COPY_OFFSETS = [-1, 0, 1];
 
 type Projection = {origin: Point; scale: number; size: Size};
 
-const clamp = (value: number, length: number) =>
+const clampToLength = (value: number, length: number) =>
   Math.max(-CLIP_MARGIN, Math.min(length + CLIP_MARGIN, value));
 
 const isVisible = ({min, max}: Outline, {origin, scale, size}: Projection) =>
@@ -35,8 +35,8 @@ const traceOutline = (
 ) => {
   let previous: Point | undefined;
   for (const point of points) {
-    const x = clamp((point.x - origin.x) * scale, size.width);
-    const y = clamp((point.y - origin.y) * scale, size.height);
+    const x = clampToLength((point.x - origin.x) * scale, size.width);
+    const y = clampToLength((point.y - origin.y) * scale, size.height);
     if (!previous) {
       path.moveTo(x, y);
       previous = {x, y};
