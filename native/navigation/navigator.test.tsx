@@ -3,16 +3,26 @@ import {Keyboard} from 'react-native';
 import {Navigation, type Options} from 'react-native-navigation';
 import {getTabs} from '../../app/tabs';
 import {setTheme} from '../../store/settings';
-import {clearNavigationRoot, getVisibleScreen, launchApp} from '../../test/jest/launchApp';
+import {
+  clearNavigationRoot,
+  getVisibleScreen,
+  launchApp,
+} from '../../test/jest/launchApp';
 import {themes} from '../../theme/theme';
 import {createNativeNavigator} from './navigator';
 
 const {colors: darkColors} = themes.dark;
 
-const push = jest.const pop = jest.const mergeOptions = jest.const setDefaultOptions = jest.const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss');
+const push = jest.spyOn(Navigation, 'push');
+const pop = jest.spyOn(Navigation, 'pop');
+const mergeOptions = jest.spyOn(Navigation, 'mergeOptions');
+const setDefaultOptions = jest.spyOn(Navigation, 'setDefaultOptions');
+const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss');
 
 const getMergedOptions = (screenId: string | null): Options[] =>
-  mergeOptions.mock.calls.filter(([id]) => id === screenId).map(call => call[1]);
+  mergeOptions.mock.calls
+    .filter(([id]) => id === screenId)
+    .map(call => call[1]);
 
 const launchEditedForm = async () => {
   const app = await launchApp();
