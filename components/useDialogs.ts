@@ -10,7 +10,7 @@ interface Confirmation {
   isDestructive?: boolean;
 }
 
-/** Native dialogs whose first button is Cancel. */
+/** Native dialogs whose first button cancels. */
 export const useDialogs = () => {
   const {formatMessage} = useIntl();
   const {dialogs} = useServices();
@@ -40,5 +40,24 @@ export const useDialogs = () => {
     return choice === 'confirm';
   };
 
-  return {requestChoice, requestConfirmation};
+  const confirmDiscard = async (): Promise<boolean> => {
+    const choice = await dialogs.showDialog({
+      title: formatMessage(commonMessages.discardTitle),
+      buttons: [
+        {
+          choice: 'keep',
+          label: formatMessage(commonMessages.keepEditing),
+          style: 'cancel',
+        },
+        {
+          choice: 'discard',
+          label: formatMessage(commonMessages.discard),
+          style: 'destructive',
+        },
+      ],
+    });
+    return choice === 'discard';
+  };
+
+  return {requestChoice, requestConfirmation, confirmDiscard};
 };

@@ -1,13 +1,8 @@
 import {v4 as createUuid} from 'uuid';
 import {downloadPhoto, uploadPhoto} from '../api/photoTransfer';
-import {
-  photoFileDeleted,
-  photoFilesSaved,
-  photoUploadFinished,
-  selectPhotoUri,
-  selectUploadResult,
-} from './photoFiles';
+import {photoFileDeleted, photoFilesSaved, selectPhotoUri} from './photoFiles';
 import {addPhoto, selectAllPhotos, selectSyncedPhotoIds} from './photos';
+import {photoUploadFinished, selectUploadResult} from './photoUploads';
 import type {AppThunk, RootState} from './store';
 
 const MAX_PHOTO_SIDE = 2048;

@@ -14,6 +14,7 @@ import {fleetSlice} from './fleet';
 import {entitlementSlice} from './entitlement';
 import {lifecycleSlice} from './lifecycle';
 import {persistSlice} from './persistence/persistSlice';
+import {photoUploadsSlice} from './photoUploads';
 import {portsSlice} from './ports';
 import {persistUserData, saveFailed} from './persistence/persistUserData';
 import {quotesSlice} from './quotes';
@@ -24,7 +25,7 @@ import {createTableReducers} from './sync/tableReducers';
 import {usageSlice} from './usage';
 import {welcomeHomeSlice} from './welcomeHome';
 import {widgetConfigSlice} from './widgetConfig';
-import {photoFilesSlice, photoUploadsSlice} from './photoFiles';
+import {photoFilesSlice} from './photoFiles';
 
 const createRootReducer = (storage: KeyValueStorage, onSaveError: () => void) =>
   combineReducers({

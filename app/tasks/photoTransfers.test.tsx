@@ -1,9 +1,9 @@
 import {act, fireEvent, waitFor} from '@testing-library/react-native';
 import {joinAccount} from '../../store/account';
 import {deleteCruise} from '../../store/deleteCruise';
-import {selectUploadResult} from '../../store/photoFiles';
 import {addPhoto, selectAllPhotos} from '../../store/photos';
 import {addPhotosFromLibrary} from '../../store/photoTransfers';
+import {selectUploadResult} from '../../store/photoUploads';
 import {runSync} from '../../store/sync/runSync';
 import {userDataErased} from '../../store/userData';
 import {getVisibleScreen, launchApp} from '../../test/jest/launchApp';

@@ -4,9 +4,13 @@ import {api} from '../../api/generated';
 import {appForegrounded, connectionRestored} from '../../store/lifecycle';
 import {addAppListener} from '../../store/listeners';
 import {selectPortsRefreshedAt} from '../../store/ports';
+import {syncResponseReceived} from '../../store/sync/applyResponse';
 import type {BackgroundTask} from '../context';
 
-/** Downloads the port directory once a day: at launch, in the foreground or on reconnection. */
+/**
+ * Downloads the port directory once a day: at launch, on foreground, on reconnection, or when a
+ * sync shows that the server answers again.
+ */
 export const startPortsRefresh: BackgroundTask = ({store}) => {
   const refreshIfDue = () => {
     const refreshedAt = selectPortsRefreshedAt(store.getState()) ?? 0;
@@ -23,7 +27,11 @@ export const startPortsRefresh: BackgroundTask = ({store}) => {
   refreshIfDue();
   return store.dispatch(
     addAppListener({
-      matcher: isAnyOf(appForegrounded, connectionRestored),
+      matcher: isAnyOf(
+        appForegrounded,
+        connectionRestored,
+        syncResponseReceived,
+      ),
       effect: refreshIfDue,
     }),
   );

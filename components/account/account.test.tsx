@@ -64,13 +64,21 @@ describe('the sync state', () => {
 });
 
 describe('Delete all my data', () => {
-  test('deletes the account and the local rows', async () => {
+  test('deletes the account on the server', async () => {
     await pressDeleteAll();
 
     await pressDialogButton('Delete everything');
 
     await findText('All your data was deleted');
     expect(app.api.getRequests('DELETE /me')).toHaveLength(1);
+  });
+
+  test('deletes the rows on the phone', async () => {
+    await pressDeleteAll();
+
+    await pressDialogButton('Delete everything');
+
+    await findText('All your data was deleted');
     expect(countCruises()).toBe(0);
   });
 

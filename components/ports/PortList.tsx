@@ -1,22 +1,13 @@
 import {FlashList, type FlashListRef} from '@shopify/flash-list';
-import SearchX from 'lucide-react-native/icons/search-x';
-import {
-  useEffect,
-  useRef,
-  type PropsWithChildren,
-  type ReactElement,
-} from 'react';
-import {useIntl} from 'react-intl';
+import {useEffect, useRef, type ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
 import type {Port} from '../../store/ports';
 import {SCREEN_MARGIN} from '../../theme/theme';
 import {Card, CardSegment} from '../Card';
-import {EmptyState} from '../EmptyState';
 import {ErrorState} from '../ErrorState';
 import {ScrollContent} from '../Screen';
 import {SkeletonList} from '../Skeleton';
-import {portMessages} from './messages';
-import {usePortsDownload} from './usePortIndex';
+import {usePortsDownload} from './usePortsDownload';
 
 interface Props {
   ports: Port[];
@@ -81,21 +72,6 @@ export const PortList = ({
       onRefresh={onRefresh}
       refreshing={isRefreshing}
     />
-  );
-};
-
-export const NoMatchingPorts = ({
-  query,
-  children,
-}: PropsWithChildren<{query: string}>) => {
-  const {formatMessage} = useIntl();
-  return (
-    <EmptyState
-      icon={SearchX}
-      title={formatMessage(portMessages.noMatchesTitle, {query: query.trim()})}
-      body={formatMessage(portMessages.noMatchesBody)}>
-      {children}
-    </EmptyState>
   );
 };
 

@@ -5,6 +5,7 @@ import {
   addChecklistItem,
   openChecklists,
 } from '../playwright/checklists';
+import {fillField} from '../playwright/cruises';
 import {expect, test} from '../playwright/fixtures';
 import {startRowDrag, swipeLeft} from '../playwright/gestures';
 
@@ -40,4 +41,20 @@ test('an item added below the fold scrolls into view', async ({page}) => {
   }
 
   await expect(getItems(page).last()).toBeInViewport();
+});
+
+test('"Keep editing" after a tap outside the sheet keeps the typed text', async ({
+  page,
+}) => {
+  await pressButton(page, 'Edit Get local currency');
+  await fillField(page, 'Item', 'Get pesos');
+  await page
+    .getByLabel('Close', {exact: true})
+    .click({position: {x: 20, y: 20}});
+
+  await pressButton(page, 'Keep editing');
+
+  await expect(
+    page.getByRole('textbox', {name: 'Item', exact: true}),
+  ).toHaveValue('Get pesos');
 });

@@ -123,6 +123,16 @@ test('an item can be edited', async () => {
   expect(getItemTexts()).toEqual(['Passport', 'Sun hat', 'Camera']);
 });
 
+test('leaving the sheet of an edited item asks first', async () => {
+  const {services} = await openChecklist();
+  await pressButton('Edit Hat');
+  await fillField('Item', 'Sun hat');
+
+  await pressTopBarButton('back');
+
+  expect(services.dialogs.getOpenDialog()?.title).toBe('Discard your changes?');
+});
+
 test('an item can be deleted from its sheet', async () => {
   const {getItemTexts} = await openChecklist();
   await pressButton('Edit Hat');

@@ -1,11 +1,10 @@
-import {Formik} from 'formik';
 import {useState} from 'react';
 import {useIntl} from 'react-intl';
 import {object, type StringSchema} from 'yup';
 import {Button} from '../../components/Button';
+import {FormSheet} from '../../components/forms/FormSheet';
 import {SheetTextField} from '../../components/forms/SheetTextField';
 import {commonMessages} from '../../components/messages';
-import {Sheet} from '../../components/Sheet';
 
 const MAX_SINGLE_LINE_LENGTH = 32;
 
@@ -43,35 +42,35 @@ export const EditTextSheet = ({
   };
 
   return (
-    <Sheet title={title} onClose={onClose}>
-      <Formik
-        initialValues={initialValues}
-        validationSchema={object({text: schema})}
-        onSubmit={saveText}>
-        {({submitForm}) => (
-          <>
-            <SheetTextField
-              name="text"
-              label={label}
-              multiline={initialValues.text.length > MAX_SINGLE_LINE_LENGTH}
-              submitBehavior="blurAndSubmit"
-            />
-            <Button
-              label={formatMessage(commonMessages.save)}
-              onPress={submitForm}
-            />
-            <Button
-              variant="plain"
-              color="danger"
-              label={deleteLabel}
-              onPress={() => {
-                onClose();
-                onDelete();
-              }}
-            />
-          </>
-        )}
-      </Formik>
-    </Sheet>
+    <FormSheet
+      title={title}
+      initialValues={initialValues}
+      validationSchema={object({text: schema})}
+      onSubmit={saveText}
+      onClose={onClose}>
+      {({submitForm}) => (
+        <>
+          <SheetTextField
+            name="text"
+            label={label}
+            multiline={initialValues.text.length > MAX_SINGLE_LINE_LENGTH}
+            submitBehavior="blurAndSubmit"
+          />
+          <Button
+            label={formatMessage(commonMessages.save)}
+            onPress={submitForm}
+          />
+          <Button
+            variant="plain"
+            color="danger"
+            label={deleteLabel}
+            onPress={() => {
+              onClose();
+              onDelete();
+            }}
+          />
+        </>
+      )}
+    </FormSheet>
   );
 };

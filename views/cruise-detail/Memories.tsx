@@ -1,55 +1,18 @@
 import {useState} from 'react';
 import {useIntl} from 'react-intl';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet} from 'react-native';
 import {Card} from '../../components/Card';
 import {useNavigation} from '../../components/navigation/useNavigation';
-import {PhotoImage} from '../../components/photos/PhotoImage';
 import {Section} from '../../components/Section';
 import {Text} from '../../components/Text';
 import {showToast} from '../../components/toast/toast';
 import {Touchable} from '../../components/Touchable';
 import type {Cruise} from '../../store/cruises';
-import {useAppDispatch, useAppSelector} from '../../store/hooks';
-import {selectCruisePhotos} from '../../store/photos';
+import {useAppDispatch} from '../../store/hooks';
 import {addPhotosFromLibrary} from '../../store/photoTransfers';
 import {MIN_TOUCH_SIZE} from '../../theme/theme';
 import {messages} from './messages';
-
-const MAX_THUMBNAIL_COUNT = 9;
-
-const PhotoGrid = ({cruiseId}: {cruiseId: string}) => {
-  const {formatMessage} = useIntl();
-  const {openScreen} = useNavigation();
-  const photos = useAppSelector(state => selectCruisePhotos(state, cruiseId));
-  const hiddenCount = photos.length - MAX_THUMBNAIL_COUNT;
-  return (
-    photos.length > 0 && (
-      <View style={styles.grid}>
-        {photos.slice(0, MAX_THUMBNAIL_COUNT).map(({id}, index) => (
-          <Touchable
-            key={id}
-            aria-label={formatMessage(messages.photo, {
-              number: index + 1,
-              count: photos.length,
-            })}
-            style={styles.cell}
-            onPress={() => openScreen('PhotoViewer', {cruiseId, index})}>
-            <View style={styles.thumbnail}>
-              <PhotoImage photoId={id} resizeMode="cover" />
-              {hiddenCount > 0 && index === MAX_THUMBNAIL_COUNT - 1 && (
-                <View style={styles.scrim}>
-                  <Text variant="figure" color="onImage">
-                    {`+${hiddenCount}`}
-                  </Text>
-                </View>
-              )}
-            </View>
-          </Touchable>
-        ))}
-      </View>
-    )
-  );
-};
+import {PhotoGrid} from './PhotoGrid';
 
 export const Memories = ({cruise}: {cruise: Cruise}) => {
   const {formatMessage} = useIntl();
@@ -90,19 +53,5 @@ export const Memories = ({cruise}: {cruise: Cruise}) => {
 };
 
 const styles = StyleSheet.create({
-  grid: {
-    padding: 10,
-    marginBottom: -18,
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-  },
-  cell: {width: '33.33%', padding: 4},
-  thumbnail: {aspectRatio: 1.3, borderRadius: 12, overflow: 'hidden'},
-  scrim: {
-    ...StyleSheet.absoluteFill,
-    alignItems: 'center',
-    justifyContent: 'center',
-    backgroundColor: 'rgba(7, 19, 31, 0.6)',
-  },
   notes: {minHeight: MIN_TOUCH_SIZE, padding: 14},
 });

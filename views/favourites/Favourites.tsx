@@ -2,7 +2,7 @@ import {useState} from 'react';
 import {useIntl} from 'react-intl';
 import {StyleSheet, View} from 'react-native';
 import {useTopBar} from '../../components/navigation/useTopBar';
-import {usePortsDownload} from '../../components/ports/usePortIndex';
+import {usePortsDownload} from '../../components/ports/usePortsDownload';
 import {Screen} from '../../components/Screen';
 import {SegmentedControl} from '../../components/SegmentedControl';
 import {FleetBanner} from '../../components/ships/FleetBanner';

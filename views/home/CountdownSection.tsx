@@ -3,10 +3,8 @@ import {useIntl} from 'react-intl';
 import {AddCruiseCard} from '../../components/cruises/AddCruiseCard';
 import {cruiseMessages} from '../../components/cruises/messages';
 import {NextCruiseCard} from '../../components/cruises/NextCruiseCard';
-import {
-  useCountdown,
-  useSplitCruises,
-} from '../../components/cruises/useCountdown';
+import {useCountdown} from '../../components/cruises/useCountdown';
+import {useSplitCruises} from '../../components/cruises/useSplitCruises';
 import {useNavigation} from '../../components/navigation/useNavigation';
 import {hasJustEnded} from '../../helpers/countdown';
 import type {Cruise} from '../../store/cruises';

@@ -205,3 +205,11 @@ test('an offline banner appears above cached content', async () => {
 
   expect(await findText(/^You’re offline/)).toBeTruthy();
 });
+
+test('"Plan Your Next Cruise" opens the quote form', async () => {
+  await launchApp();
+
+  await pressButton(/Plan Your Next Cruise/);
+
+  expect(await findText('Request a free quote')).toBeTruthy();
+});

@@ -6,7 +6,7 @@ import {StyleSheet, View} from 'react-native';
 import {CardSegment} from '../../components/Card';
 import {AddCruiseCard} from '../../components/cruises/AddCruiseCard';
 import {NextCruiseCard} from '../../components/cruises/NextCruiseCard';
-import {useSplitCruises} from '../../components/cruises/useCountdown';
+import {useSplitCruises} from '../../components/cruises/useSplitCruises';
 import {IconButton} from '../../components/IconButton';
 import {useNavigation} from '../../components/navigation/useNavigation';
 import {Screen, ScreenTitle} from '../../components/Screen';

@@ -8,8 +8,8 @@ import {formatAge} from '../../components/ships/shipText';
 import {SkeletonList} from '../../components/Skeleton';
 import {useNow} from '../../components/useNow';
 import {isStale} from '../../helpers/staleness';
-import {estimateGuestCount} from './cachedPortCalls';
 import {CallRow} from './CallRow';
+import {estimateGuestCount} from './guestCount';
 import {messages} from './messages';
 import {useCallTime} from './useCallTime';
 

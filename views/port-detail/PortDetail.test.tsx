@@ -1,6 +1,11 @@
 import {fireEvent, waitFor} from '@testing-library/react-native';
 import type {PortCalls, Weather} from '../../api/generated';
-import {getVisibleScreen, launchApp} from '../../test/jest/launchApp';
+import {selectFavouriteRefIds} from '../../store/favourites';
+import {
+  getVisibleScreen,
+  launchApp,
+  pressTopBarButton,
+} from '../../test/jest/launchApp';
 import {
   createDockedShip,
   createPortEvent,
@@ -153,4 +158,12 @@ test('a webcam tile opens the player', async () => {
   fireEvent.press(await getVisibleScreen().findByText('Cruise pier'));
 
   await waitFor(() => getVisibleScreen().getByTestId('video-player'));
+});
+
+test('the star adds the port to the favourites', async () => {
+  const {store} = await openPort();
+
+  await pressTopBarButton('Add Cozumel to favourites');
+
+  expect(selectFavouriteRefIds(store.getState(), 'port')).toEqual(['MXCZM']);
 });

@@ -55,9 +55,3 @@ export const listCachedArrivals = (
         : [];
     })
     .sort((first, second) => Date.parse(first.time) - Date.parse(second.time));
-
-/** The ships' total capacity to the nearest hundred; 0 when too small or unknown. */
-export const estimateGuestCount = (docked: readonly DockedShip[]): number =>
-  Math.round(
-    docked.reduce((sum, ship) => sum + (ship.passengerCapacity ?? 0), 0) / 100,
-  ) * 100;

@@ -3,7 +3,7 @@ import Star from 'lucide-react-native/icons/star';
 import {useIntl} from 'react-intl';
 import {Button} from '../../components/Button';
 import {EmptyState} from '../../components/EmptyState';
-import {NoMatchingPorts} from '../../components/ports/PortList';
+import {NoMatchingPorts} from '../../components/ports/NoMatchingPorts';
 import {regionMessages} from '../../components/ports/regions';
 import {messages} from './messages';
 import type {PortFilter} from './usePortResults';

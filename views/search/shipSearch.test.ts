@@ -6,6 +6,7 @@ const searchShips = createShipSearch(
     'Pride of Hawaii',
     'Harmony of the Seas',
     'Le Lapérouse',
+    'Carnival Panorama',
     'Noordam',
   ].map(name => ({name})),
 );

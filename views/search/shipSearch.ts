@@ -34,7 +34,11 @@ export const createShipSearch = <Ship extends {name: string}>(
   const entries = ships
     .map(ship => ({ship, text: normalizeText(ship.name)}))
     .sort((a, b) => (a.text < b.text ? -1 : 1));
-  const fuse = new Fuse(entries, FUSE_OPTIONS);
+  // Fuse breaks ties by index, and a shorter name is the closer spelling.
+  const shortestFirst = [...entries].sort(
+    (first, second) => first.text.length - second.text.length,
+  );
+  const fuse = new Fuse(shortestFirst, FUSE_OPTIONS);
 
   return (rawQuery: string): Ship[] => {
     const query = normalizeText(rawQuery);

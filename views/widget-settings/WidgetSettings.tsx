@@ -4,7 +4,7 @@ import {useIntl} from 'react-intl';
 import {StyleSheet, View} from 'react-native';
 import {Button} from '../../components/Button';
 import {ListCard} from '../../components/Card';
-import {useSplitCruises} from '../../components/cruises/useCountdown';
+import {useSplitCruises} from '../../components/cruises/useSplitCruises';
 import {ListRow} from '../../components/ListRow';
 import {useNavigation} from '../../components/navigation/useNavigation';
 import {useTopBar} from '../../components/navigation/useTopBar';
