@@ -16,6 +16,7 @@ import {MapScreen} from '../views/map/MapScreen';
 import {More} from '../views/more/More';
 import {MyCruises} from '../views/my-cruises/MyCruises';
 import {Paywall} from '../views/paywall/Paywall';
+import {PhotoViewer} from '../views/photo-viewer/PhotoViewer';
 import {PortDetail} from '../views/port-detail/PortDetail';
 import {PortPicker} from '../views/port-picker/PortPicker';
 import {Ports} from '../views/ports/Ports';
@@ -23,13 +24,12 @@ import {QuoteRequest} from '../views/quote-request/QuoteRequest';
 import {RecoveryCode} from '../views/recovery-code/RecoveryCode';
 import {Search} from '../views/search/Search';
 import {ShipPicker} from '../views/search/ShipPicker';
-import {ShipDetail} from '../views/ship-detail/ShipDetail';
-import {WebcamScreen} from '../views/webcam/WebcamScreen';
-import {WidgetSettings} from '../views/widget-settings/WidgetSettings';
-import {PhotoViewer} from '../views/photo-viewer/PhotoViewer';
 import {ShareCruise} from '../views/share-cruise/ShareCruise';
+import {ShipDetail} from '../views/ship-detail/ShipDetail';
 import {Statistics} from '../views/statistics/Statistics';
 import {Units} from '../views/units/Units';
+import {WebcamScreen} from '../views/webcam/WebcamScreen';
+import {WidgetSettings} from '../views/widget-settings/WidgetSettings';
 
 interface Route<Params> extends ScreenOptions {
   /** A getter, so that Metro's inline requires load the screen on first use. */

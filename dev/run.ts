@@ -1,7 +1,7 @@
 /** `npm run dev`: the server processes with their stand-ins, Metro and the browser preview. */
-import concurrently from 'concurrently';
 import {rmSync} from 'node:fs';
 import {parseArgs} from 'node:util';
+import concurrently from 'concurrently';
 import {
   checkServerPackages,
   SERVER_DIRECTORY,

@@ -1,6 +1,6 @@
 import Papa from 'papaparse';
-import {stubPorts} from '../test/stub-api/ports';
 import {createCruiseValues} from '../test/fakes/cruises';
+import {stubPorts} from '../test/stub-api/ports';
 import {createCsvFiles, createJsonFile, type Logbook} from './logbookExport';
 
 const {miami} = stubPorts;

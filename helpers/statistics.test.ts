@@ -1,5 +1,5 @@
-import {stubPorts} from '../test/stub-api/ports';
 import {createCruiseValues} from '../test/fakes/cruises';
+import {stubPorts} from '../test/stub-api/ports';
 import {computeStatistics} from './statistics';
 
 const {miami, juneau, nassau} = stubPorts;

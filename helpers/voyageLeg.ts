@@ -1,5 +1,4 @@
 import {millisecondsInHour} from 'date-fns/constants';
-
 import type {Port, PortCall, Ship} from '../api/generated';
 import {computeDistanceNm, hasPosition} from './geo';
 

@@ -1,6 +1,6 @@
 /** Writes assets/bar-icons. Native tab and top bars accept only bitmaps. */
-import {Resvg} from '@resvg/resvg-js';
 import {mkdirSync, readFileSync, writeFileSync} from 'node:fs';
+import {Resvg} from '@resvg/resvg-js';
 import type {BarIconName} from '../services/navigator';
 
 const OUTPUT_DIRECTORY = 'assets/bar-icons';

@@ -1,8 +1,6 @@
 /** Renders the map's ship marker PNGs and the module that imports them. */
 import {mkdirSync, rmSync, writeFileSync} from 'node:fs';
-
 import {Resvg} from '@resvg/resvg-js';
-
 import {SHIP_COLORS} from '../helpers/lineColors';
 import {SHIP_MARKER, SHIP_OUTLINE, SHIP_SHAPES} from '../helpers/shipShapes';
 

@@ -1,7 +1,7 @@
-import type {CrashReporter} from './crashReporter';
 import type {Billing} from './billing';
-import type {DeepLinks} from './deepLinks';
+import type {CrashReporter} from './crashReporter';
 import type {DatePicker} from './datePicker';
+import type {DeepLinks} from './deepLinks';
 import type {Device, Haptics, NetworkMonitor} from './device';
 import type {Dialogs} from './dialogs';
 import type {GradientView} from './gradient';
@@ -9,11 +9,11 @@ import type {LocationProvider} from './location';
 import type {MapRenderer} from './map';
 import type {MediaViews} from './media';
 import type {Navigator} from './navigator';
+import type {PhotoFiles, PhotoLibrary} from './photos';
 import type {PushSender} from './pushSender';
+import type {Sharing} from './sharing';
 import type {KeyValueStorage, TokenStore} from './storage';
 import type {WidgetStore} from './widgetStore';
-import type {PhotoFiles, PhotoLibrary} from './photos';
-import type {Sharing} from './sharing';
 
 /** Everything that only a phone provides. An entry point passes these to `startApp`. */
 export interface Services {

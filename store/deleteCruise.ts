@@ -1,5 +1,4 @@
 import type {Dispatch} from '@reduxjs/toolkit';
-
 import {
   deleteChecklist,
   detachChecklist,

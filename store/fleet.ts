@@ -5,7 +5,6 @@ import {
   type PayloadAction,
 } from '@reduxjs/toolkit';
 import {shallowEqual} from 'react-redux';
-
 import type {Ship, ShipChanges} from '../api/generated';
 import {hasPosition} from '../helpers/geo';
 

@@ -10,13 +10,14 @@ import {createSession} from '../api/session';
 import type {Services} from '../services/services';
 import type {KeyValueStorage} from '../services/storage';
 import {embarkTimeZonesSlice} from './embarkTimeZones';
-import {fleetSlice} from './fleet';
 import {entitlementSlice} from './entitlement';
+import {fleetSlice} from './fleet';
 import {lifecycleSlice} from './lifecycle';
 import {persistSlice} from './persistence/persistSlice';
+import {persistUserData, saveFailed} from './persistence/persistUserData';
+import {photoFilesSlice} from './photoFiles';
 import {photoUploadsSlice} from './photoUploads';
 import {portsSlice} from './ports';
-import {persistUserData, saveFailed} from './persistence/persistUserData';
 import {quotesSlice} from './quotes';
 import {settingsSlice} from './settings';
 import {editTimestampMiddleware} from './sync/editTimestamps';
@@ -25,7 +26,6 @@ import {createTableReducers} from './sync/tableReducers';
 import {usageSlice} from './usage';
 import {welcomeHomeSlice} from './welcomeHome';
 import {widgetConfigSlice} from './widgetConfig';
-import {photoFilesSlice} from './photoFiles';
 
 const createRootReducer = (storage: KeyValueStorage, onSaveError: () => void) =>
   combineReducers({

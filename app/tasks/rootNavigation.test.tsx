@@ -7,8 +7,8 @@ import {
   createActiveEntitlement,
   createUnsubscribedBilling,
 } from '../../test/fakes/billing';
-import {createFakeDeepLinks} from '../../test/fakes/deepLinks';
 import {createCruiseFields} from '../../test/fakes/cruises';
+import {createFakeDeepLinks} from '../../test/fakes/deepLinks';
 import {getVisibleScreen, launchApp} from '../../test/jest/launchApp';
 
 const findPaywall = () =>

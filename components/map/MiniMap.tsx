@@ -1,6 +1,5 @@
 import {View} from 'react-native';
 import {useSafeAreaFrame} from 'react-native-safe-area-context';
-
 import type {Ship} from '../../api/generated';
 import {hasPosition} from '../../helpers/geo';
 import {getShipColorName} from '../../helpers/lineColors';

@@ -1,7 +1,6 @@
 import {memo} from 'react';
 import {useIntl} from 'react-intl';
 import {View} from 'react-native';
-
 import {useServices} from '../../services/useServices';
 import {MIN_TOUCH_SIZE} from '../../theme/theme';
 import {createThemedStyles, useTheme} from '../../theme/useTheme';

@@ -1,5 +1,4 @@
 import {memo} from 'react';
-
 import type {Coordinate} from '../../helpers/geo';
 import {useServices} from '../../services/useServices';
 import {useTheme} from '../../theme/useTheme';

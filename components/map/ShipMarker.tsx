@@ -1,5 +1,4 @@
 import {memo} from 'react';
-
 import type {Ship} from '../../api/generated';
 import type {Coordinate} from '../../helpers/geo';
 import type {ShipColorName} from '../../helpers/lineColors';
@@ -7,13 +6,13 @@ import {getShipShape} from '../../helpers/shipShapes';
 import {useServices} from '../../services/useServices';
 import {Z_INDEXES} from './zIndexes';
 
-type Props = {
+interface Props {
   ship: Ship & Coordinate;
   /** A prop, so that a clock tick re-renders only the ships that turn grey. */
   colorName: ShipColorName;
   isSelected?: boolean;
   onPress?: (ship: Ship & Coordinate) => void;
-};
+}
 
 export const ShipMarker = memo(
   ({ship, colorName, isSelected = false, onPress}: Props) => {

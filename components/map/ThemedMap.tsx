@@ -1,6 +1,5 @@
 import {useMemo} from 'react';
 import {useReducedMotion} from 'react-native-reanimated';
-
 import type {MapViewProps} from '../../services/map';
 import {useServices} from '../../services/useServices';
 import {useTheme} from '../../theme/useTheme';

@@ -1,6 +1,5 @@
 import {useState} from 'react';
 import type {LayoutChangeEvent} from 'react-native';
-
 import type {Size} from '../../helpers/mercator';
 
 /** Returns a view's last non-zero size, and the `onLayout` handler that measures it. */

@@ -1,5 +1,4 @@
 import {useIntl} from 'react-intl';
-
 import {hasErrorKind} from '../../api/errors';
 import {getLocalDate} from '../../helpers/dateFormat';
 import {useServices} from '../../services/useServices';

@@ -1,6 +1,5 @@
 import {useIntl} from 'react-intl';
 import {View} from 'react-native';
-
 import type {Ship} from '../../api/generated';
 import {getCompassPoint} from '../../helpers/geo';
 import type {NearbyShip} from '../../helpers/nearbyShips';

@@ -1,5 +1,4 @@
 import Svg, {Path} from 'react-native-svg';
-
 import type {Ship} from '../../api/generated';
 import {
   getShipColorName,
@@ -12,7 +11,10 @@ import {useNow} from '../useNow';
 
 const TILE_ALPHA_HEX = '26';
 
-type TileProps = {colorName: ShipColorName; rotationDeg?: number};
+interface TileProps {
+  colorName: ShipColorName;
+  rotationDeg?: number;
+}
 
 export const ShipTile = ({colorName, rotationDeg = 45}: TileProps) => {
   const color = SHIP_COLORS[colorName];

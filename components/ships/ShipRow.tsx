@@ -1,5 +1,4 @@
 import type {ComponentProps} from 'react';
-
 import type {Ship} from '../../api/generated';
 import {ListRow} from '../ListRow';
 import {ShipIcon} from './ShipIcon';

@@ -1,5 +1,4 @@
 import {useIntl} from 'react-intl';
-
 import type {Ship, ShipStatus} from '../../api/generated';
 import {getCurrentStatus, isStale} from '../../helpers/staleness';
 import type {ColorRole} from '../../theme/theme';

@@ -1,5 +1,4 @@
 import type {IntlShape} from 'react-intl';
-
 import type {Ship} from '../../api/generated';
 import {joinDetails} from '../../helpers/joinDetails';
 import {getAge, isStale} from '../../helpers/staleness';

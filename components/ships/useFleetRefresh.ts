@@ -1,5 +1,5 @@
-import {useRefreshFleetQuery} from '../../store/fleetRefresh';
 import {selectFleetRefreshedAt} from '../../store/fleet';
+import {useRefreshFleetQuery} from '../../store/fleetRefresh';
 import {useAppSelector} from '../../store/hooks';
 import {useIsScreenVisible} from '../navigation/useScreen';
 

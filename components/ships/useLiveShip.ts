@@ -1,5 +1,4 @@
 import {useEffect, useState} from 'react';
-
 import type {Ship} from '../../api/generated';
 import {watchShip} from '../../api/watchShip';
 import {useServices} from '../../services/useServices';

@@ -1,5 +1,4 @@
 import {useEffect, useMemo, useState} from 'react';
-
 import type {Coordinate} from '../../helpers/geo';
 import {findNearbyShips} from '../../helpers/nearbyShips';
 import type {LocationProvider} from '../../services/location';

@@ -1,6 +1,4 @@
 import {useIntl} from 'react-intl';
-
-import {useNow} from '../useNow';
 import {countDaysBetween} from '../../helpers/calendarDates';
 import {
   type DateStyle,
@@ -8,6 +6,7 @@ import {
   getLocalDate,
 } from '../../helpers/dateFormat';
 import {useServices} from '../../services/useServices';
+import {useNow} from '../useNow';
 import {useTimeFormatter} from '../useTimeFormatter';
 import {shipMessages} from './messages';
 

@@ -1,5 +1,4 @@
 import {useIntl} from 'react-intl';
-
 import type {Ship} from '../../api/generated';
 import {useAppSelector} from '../../store/hooks';
 import {selectPortById} from '../../store/ports';

@@ -1,17 +1,16 @@
 import {skipToken} from '@reduxjs/toolkit/query';
 import {useMemo} from 'react';
-
 import {
   type Ship,
   useGetShipTrackQuery,
   useListShipCallsQuery,
 } from '../../api/generated';
-import {useIsScreenVisible} from '../navigation/useScreen';
-import {useNow} from '../useNow';
 import {type Coordinate, hasPosition} from '../../helpers/geo';
+import {getVoyageLeg} from '../../helpers/voyageLeg';
 import {useAppSelector} from '../../store/hooks';
 import {selectPortsById} from '../../store/ports';
-import {getVoyageLeg} from '../../helpers/voyageLeg';
+import {useIsScreenVisible} from '../navigation/useScreen';
+import {useNow} from '../useNow';
 
 const POLL_INTERVAL_MS = 5 * 60_000;
 const MAX_REUSED_AGE_S = 60;

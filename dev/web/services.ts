@@ -9,11 +9,11 @@ import {browserLocation} from './location';
 import {canvasMap} from './map';
 import {mediaViews} from './media';
 import {networkMonitor} from './networkMonitor';
-import {recorders} from './recorders';
-import {PreviewDatePicker} from './PreviewDatePicker';
-import {storage, tokenStore} from './storage';
 import {photoFiles, photoLibrary} from './photos';
+import {PreviewDatePicker} from './PreviewDatePicker';
+import {recorders} from './recorders';
 import {sharing} from './sharing';
+import {storage, tokenStore} from './storage';
 
 export const createPreviewServices = (navigator: Navigator): Services => ({
   // vite.config.mts proxies this path to the server.

@@ -46,8 +46,8 @@ test('an item added below the fold scrolls into view', async ({page}) => {
 test('"Keep editing" after a tap outside the sheet keeps the typed text', async ({
   page,
 }) => {
-  await pressButton(page, 'Edit Get local currency');
-  await fillField(page, 'Item', 'Get pesos');
+  await pressButton(page, 'Edit Passport');
+  await fillField(page, 'Item', 'Two passports');
   await page
     .getByLabel('Close', {exact: true})
     .click({position: {x: 20, y: 20}});
@@ -56,5 +56,5 @@ test('"Keep editing" after a tap outside the sheet keeps the typed text', async 
 
   await expect(
     page.getByRole('textbox', {name: 'Item', exact: true}),
-  ).toHaveValue('Get pesos');
+  ).toHaveValue('Two passports');
 });

@@ -1,5 +1,4 @@
 import type {Page} from '@playwright/test';
-
 import {pressButton} from '../playwright/app';
 import {stubFleet} from '../playwright/caribbeanFleet';
 import {expect, test} from '../playwright/fixtures';

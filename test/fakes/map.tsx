@@ -1,6 +1,5 @@
 import {useEffect} from 'react';
 import {Pressable, View} from 'react-native';
-
 import type {
   MapRenderer,
   MapViewProps,

@@ -4,15 +4,15 @@ import type {Services} from '../../services/services';
 import {createFakeBilling} from './billing';
 import {createFakeDeepLinks} from './deepLinks';
 import {createFakeDialogs} from './dialogs';
+import {FakeDatePicker} from './FakeDatePicker';
 import {createFakeLocation} from './location';
 import {createFakeMap} from './map';
-import {FakeDatePicker} from './FakeDatePicker';
 import {fakeMediaViews} from './media';
 import {createFakeNetworkMonitor} from './networkMonitor';
-import {createMemoryStorage, createMemoryTokenStore} from './storage';
-import {createMemoryWidgetStore} from './widgetStore';
 import {createFakePhotoLibrary, createMemoryPhotoFiles} from './photos';
 import {createRecordingSharing} from './sharing';
+import {createMemoryStorage, createMemoryTokenStore} from './storage';
+import {createMemoryWidgetStore} from './widgetStore';
 
 /** `navigator` may be left out when no screen is mounted. */
 export const createFakeServices = (

@@ -1,5 +1,4 @@
 import type {Page} from '@playwright/test';
-
 import type {Ship, Track} from '../../api/generated';
 import {stubPorts} from '../stub-api/ports';
 import {

@@ -1,5 +1,4 @@
 import type {Page} from '@playwright/test';
-
 import {getVisibleScreen, launchApp, openTab, pressButton} from './app';
 
 export const openMap = async (page: Page): Promise<void> => {

@@ -1,10 +1,9 @@
 import type {Page} from '@playwright/test';
-
 import {getVisibleScreen, pressButton} from '../playwright/app';
 import {captureScreen} from '../playwright/captureScreen';
+import {stubFleet} from '../playwright/caribbeanFleet';
 import {test} from '../playwright/fixtures';
 import {openMap, tapMap} from '../playwright/ships';
-import {stubFleet} from '../playwright/caribbeanFleet';
 
 const waitForText = (page: Page, text: string | RegExp) =>
   getVisibleScreen(page).getByText(text).first().waitFor();

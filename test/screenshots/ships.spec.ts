@@ -1,9 +1,9 @@
 import {getVisibleScreen, launchApp, pressButton} from '../playwright/app';
 import {captureScreen} from '../playwright/captureScreen';
+import {stubFleet} from '../playwright/caribbeanFleet';
 import {openCruiseEditor} from '../playwright/cruises';
 import {test} from '../playwright/fixtures';
 import {openSearch, openShipDetail, searchShips} from '../playwright/ships';
-import {stubFleet} from '../playwright/caribbeanFleet';
 
 test.beforeEach(({page}) => stubFleet(page));
 

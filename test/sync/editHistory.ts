@@ -1,7 +1,7 @@
 import type {RootState} from '../../store/store';
 import {selectLatestPendingTimestamp} from '../../store/sync/pendingRows';
-import {selectLogbook, type Device} from './device';
 import {runWithClockOffset} from './clock';
+import {selectLogbook, type Device} from './device';
 
 type Row = {id: string} & Record<string, unknown>;
 

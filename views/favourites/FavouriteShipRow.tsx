@@ -1,10 +1,10 @@
 import {useIntl} from 'react-intl';
 import type {Ship} from '../../api/generated';
-import {isStale} from '../../helpers/staleness';
 import {useNavigation} from '../../components/navigation/useNavigation';
 import {ShipRow} from '../../components/ships/ShipRow';
 import {formatSpeed} from '../../components/ships/shipText';
 import {useNow} from '../../components/useNow';
+import {isStale} from '../../helpers/staleness';
 import {messages} from './messages';
 
 /** Opens the ship. Adds the speed to the status of one that is underway to a destination. */

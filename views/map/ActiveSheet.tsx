@@ -6,11 +6,11 @@ import {NearMePrompt} from './NearMePrompt';
 import {ShipSheet} from './ShipSheet';
 import type {MapState} from './useMapState';
 
-type Props = {
+interface Props {
   state: MapState;
   selectedShip: Ship | undefined;
   refreshError: unknown;
-};
+}
 
 /** At most one sheet is open. Closing a ship's returns to the Near me list. */
 export const ActiveSheet = ({state, selectedShip, refreshError}: Props) => {

@@ -1,7 +1,6 @@
 import {memo} from 'react';
 import {useIntl} from 'react-intl';
 import {View} from 'react-native';
-
 import {Z_INDEXES} from '../../components/map/zIndexes';
 import {Text} from '../../components/Text';
 import type {Bounds} from '../../helpers/geo';

@@ -1,5 +1,4 @@
 import {memo, useMemo} from 'react';
-
 import type {Port, Ship} from '../../api/generated';
 import type {MapPort} from '../../components/map/portLabels';
 import {PortMarker} from '../../components/map/PortMarker';
@@ -12,7 +11,7 @@ import {ClusterMarker} from './ClusterMarker';
 import {createShipIndex} from './shipClusters';
 import {selectVisibleMarkers} from './visibleMarkers';
 
-type Props = {
+interface Props {
   ships: (Ship & Coordinate)[];
   ports: Port[];
   /** The screen draws this ship itself, outside any cluster. */
@@ -22,7 +21,7 @@ type Props = {
   onShipPress: (ship: Ship & Coordinate) => void;
   onPortPress: (port: MapPort) => void;
   onClusterPress: (bounds: Bounds) => void;
-};
+}
 
 export const FleetMarkers = memo(
   ({

@@ -1,7 +1,6 @@
 import Globe from 'lucide-react-native/icons/globe';
 import type {ReactNode} from 'react';
 import {useIntl} from 'react-intl';
-
 import type {Ship} from '../../api/generated';
 import {IconTile} from '../../components/IconTile';
 import {ListRow} from '../../components/ListRow';
@@ -12,13 +11,13 @@ import {filterByLines, listLines, toggleLine} from './lineFilter';
 import {ListSheet} from './ListSheet';
 import {messages} from './messages';
 
-type RowProps = {
+interface RowProps {
   title: string;
   shipCount: number;
   icon: ReactNode;
   isChecked: boolean;
   onPress: () => void;
-};
+}
 
 const LineRow = ({title, shipCount, icon, isChecked, onPress}: RowProps) => {
   const {formatMessage} = useIntl();
@@ -35,13 +34,13 @@ const LineRow = ({title, shipCount, icon, isChecked, onPress}: RowProps) => {
   );
 };
 
-type Props = {
+interface Props {
   ships: Ship[];
   selectedLines: string[];
   collapsedHeight: number;
   onChange: (lines: string[]) => void;
   onClose: () => void;
-};
+}
 
 export const LineFilterSheet = ({
   ships,

@@ -4,7 +4,6 @@ import type {PropsWithChildren} from 'react';
 import {useIntl} from 'react-intl';
 import {View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-
 import {IconButton} from '../../components/IconButton';
 import {commonMessages} from '../../components/messages';
 import {useBackInterceptor} from '../../components/navigation/useBackInterceptor';

@@ -6,7 +6,6 @@ import type {PropsWithChildren} from 'react';
 import {useIntl} from 'react-intl';
 import {ScrollView, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-
 import {Chip} from '../../components/Chip';
 import {useNavigation} from '../../components/navigation/useNavigation';
 import {Text} from '../../components/Text';

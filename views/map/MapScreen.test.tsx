@@ -1,5 +1,4 @@
 import {act, fireEvent} from '@testing-library/react-native';
-
 import type {Ship} from '../../api/generated';
 import {containsCoordinate} from '../../helpers/geo';
 import {getVisibleBounds} from '../../helpers/mercator';

@@ -1,6 +1,5 @@
 import Radar from 'lucide-react-native/icons/radar';
 import {useIntl} from 'react-intl';
-
 import {Banner} from '../../components/Banner';
 import {ErrorState} from '../../components/ErrorState';
 import {FleetBanner} from '../../components/ships/FleetBanner';
@@ -9,11 +8,11 @@ import {useAppSelector} from '../../store/hooks';
 import {selectIsConnected} from '../../store/lifecycle';
 import {messages} from './messages';
 
-type Props = {
+interface Props {
   fleet: FleetRefresh;
   hasPositions: boolean;
   hasTileFailure: boolean;
-};
+}
 
 /** Shows the most important problem with the map's data, if there is one. */
 export const MapStatus = ({fleet, hasPositions, hasTileFailure}: Props) => {

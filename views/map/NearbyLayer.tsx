@@ -1,6 +1,5 @@
 import {useIntl} from 'react-intl';
 import {View} from 'react-native';
-
 import {Z_INDEXES} from '../../components/map/zIndexes';
 import {type Coordinate, METRES_PER_NM} from '../../helpers/geo';
 import {NEARBY_RADIUS_NM} from '../../helpers/nearbyShips';

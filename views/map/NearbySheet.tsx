@@ -1,7 +1,6 @@
 import {useMemo} from 'react';
 import {useIntl} from 'react-intl';
 import {StyleSheet} from 'react-native';
-
 import type {Ship} from '../../api/generated';
 import {Button} from '../../components/Button';
 import {NearbyShipRow} from '../../components/ships/NearbyShipRow';
@@ -11,7 +10,7 @@ import {findNearbyShips, NEARBY_RADIUS_NM} from '../../helpers/nearbyShips';
 import {ListSheet} from './ListSheet';
 import {messages} from './messages';
 
-type Props = {
+interface Props {
   ships: Ship[];
   origin: Coordinate;
   isPicked: boolean;
@@ -19,7 +18,7 @@ type Props = {
   onShipPress: (ship: Ship & Coordinate) => void;
   onPickPoint: () => void;
   onClose: () => void;
-};
+}
 
 /** Lists the ships within 50 nm of `origin`, or else the closest one. */
 export const NearbySheet = ({

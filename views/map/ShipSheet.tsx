@@ -5,7 +5,6 @@ import {View} from 'react-native';
 import {useAnimatedReaction, useSharedValue} from 'react-native-reanimated';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {scheduleOnRN} from 'react-native-worklets';
-
 import type {Ship} from '../../api/generated';
 import {useLayoutSize} from '../../components/map/useLayoutSize';
 import {useBackInterceptor} from '../../components/navigation/useBackInterceptor';
@@ -25,13 +24,13 @@ const INITIAL_PREVIEW_SIZE = {width: 0, height: 124};
 /** The fraction of the way up at which the preview becomes Ship Detail. */
 const EXPANSION_THRESHOLD = 0.2;
 
-type Props = {
+interface Props {
   ship: Ship;
   refreshError: unknown;
   /** Called with the collapsed height, when it or the ship changes. */
   onPreviewShow: (height: number) => void;
   onClose: () => void;
-};
+}
 
 /** A preview of the ship that drags up into the whole Ship Detail. */
 export const ShipSheet = ({

@@ -3,7 +3,6 @@ import Share from 'lucide-react-native/icons/share';
 import X from 'lucide-react-native/icons/x';
 import {useIntl} from 'react-intl';
 import {StyleSheet, View} from 'react-native';
-
 import type {Ship} from '../../api/generated';
 import {FavouriteStar} from '../../components/favourites/FavouriteStar';
 import {IconButton} from '../../components/IconButton';
@@ -16,7 +15,11 @@ import {useNow} from '../../components/useNow';
 import {SCREEN_MARGIN} from '../../theme/theme';
 import {messages} from './messages';
 
-type Props = {ship: Ship; isExpanded: boolean; onBack: () => void};
+interface Props {
+  ship: Ship;
+  isExpanded: boolean;
+  onBack: () => void;
+}
 
 export const ShipSheetHeader = ({ship, isExpanded, onBack}: Props) => {
   const intl = useIntl();

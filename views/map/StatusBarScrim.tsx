@@ -1,7 +1,6 @@
 import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import Svg, {Defs, LinearGradient, Rect, Stop} from 'react-native-svg';
-
 import {useTheme} from '../../theme/useTheme';
 
 const FADE_HEIGHT = 34;

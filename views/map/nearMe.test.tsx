@@ -1,5 +1,4 @@
 import {act} from '@testing-library/react-native';
-
 import {createFakeLocation} from '../../test/fakes/location';
 import {pressAndroidBack} from '../../test/jest/backButton';
 import {getVisibleScreen} from '../../test/jest/launchApp';

@@ -1,5 +1,4 @@
 import {act} from '@testing-library/react-native';
-
 import {baseApi} from '../../api/baseApi';
 import type {ShipChanges} from '../../api/generated';
 import {appBackgrounded} from '../../store/lifecycle';

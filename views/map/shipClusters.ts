@@ -1,5 +1,4 @@
 import Supercluster from 'supercluster';
-
 import type {Bounds, Coordinate} from '../../helpers/geo';
 import {TILE_SIZE} from '../../helpers/mercator';
 

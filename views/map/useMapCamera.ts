@@ -1,6 +1,5 @@
 import {useCallback, useState} from 'react';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-
 import type {Coordinate} from '../../helpers/geo';
 import {
   type Camera,

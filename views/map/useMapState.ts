@@ -6,7 +6,6 @@ import {
   useMemo,
   useState,
 } from 'react';
-
 import type {Ship} from '../../api/generated';
 import {
   type Bounds,

@@ -1,5 +1,4 @@
 import {useCallback, useEffect, useState} from 'react';
-
 import {REQUEST_TIMEOUT_MS} from '../../api/request';
 import {useIsScreenVisible} from '../../components/navigation/useScreen';
 

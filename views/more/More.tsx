@@ -14,10 +14,10 @@ import {Field} from '../../components/forms/Field';
 import {NotificationsRow} from '../../components/notifications/NotificationsRow';
 import {Screen, ScreenTitle, ScrollContent} from '../../components/Screen';
 import {ScreenLinkRow} from '../../components/ScreenLinkRow';
+import {ExportRow} from '../../components/sharing/ExportRow';
 import {ManageSubscriptionRow} from '../../components/subscription/ManageSubscriptionRow';
 import {AppearanceField} from './AppearanceField';
 import {messages} from './messages';
-import {ExportRow} from '../../components/sharing/ExportRow';
 
 export const More = () => {
   const {formatMessage} = useIntl();

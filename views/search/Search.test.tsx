@@ -1,5 +1,4 @@
 import {act, fireEvent} from '@testing-library/react-native';
-
 import {getVisibleScreen, launchApp} from '../../test/jest/launchApp';
 import {expectText, pressText} from '../../test/jest/map';
 import {createManyShips} from '../../test/stub-api/largeWorld';

@@ -1,7 +1,6 @@
 import {useCallback} from 'react';
 import {useIntl} from 'react-intl';
 import {Keyboard} from 'react-native';
-
 import type {Ship} from '../../api/generated';
 import {Button} from '../../components/Button';
 import {commonMessages} from '../../components/messages';

@@ -1,5 +1,4 @@
 import {useIntl} from 'react-intl';
-
 import type {Ship} from '../../api/generated';
 import {ShipRow} from '../../components/ships/ShipRow';
 import {ShipStatusPill} from '../../components/ships/ShipStatusPill';
@@ -24,7 +23,11 @@ const HighlightedName = ({name, query}: {name: string; query: string}) => {
   );
 };
 
-type Props = {ship: Ship; query: string; onPress: () => void};
+interface Props {
+  ship: Ship;
+  query: string;
+  onPress: () => void;
+}
 
 export const SearchResultRow = ({ship, query, onPress}: Props) => {
   const staleness = formatStaleness(useIntl(), ship, useNow());

@@ -4,7 +4,6 @@ import ShipIcon from 'lucide-react-native/icons/ship';
 import {memo, useMemo} from 'react';
 import {useIntl} from 'react-intl';
 import {StyleSheet, View} from 'react-native';
-
 import type {Ship} from '../../api/generated';
 import {Card, CardSegment} from '../../components/Card';
 import {EmptyState} from '../../components/EmptyState';
@@ -19,7 +18,10 @@ import {messages} from './messages';
 import {SearchResultRow} from './SearchResultRow';
 import {createShipSearch, MIN_QUERY_LENGTH} from './shipSearch';
 
-type Props = {query: string; onSelect: (ship: Ship) => void};
+interface Props {
+  query: string;
+  onSelect: (ship: Ship) => void;
+}
 
 const getShipId = (ship: Ship) => ship.id;
 

@@ -1,7 +1,6 @@
 import PencilLine from 'lucide-react-native/icons/pencil-line';
 import {useCallback} from 'react';
 import {useIntl} from 'react-intl';
-
 import type {Ship} from '../../api/generated';
 import {Card} from '../../components/Card';
 import {IconTile} from '../../components/IconTile';

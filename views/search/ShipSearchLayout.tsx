@@ -1,7 +1,6 @@
 import {type ReactNode, useState} from 'react';
 import {useIntl} from 'react-intl';
 import {StyleSheet, View} from 'react-native';
-
 import type {Ship} from '../../api/generated';
 import {Screen} from '../../components/Screen';
 import {SearchField} from '../../components/SearchField';
@@ -13,13 +12,13 @@ import {useDebouncedValue} from './useDebouncedValue';
 
 const DEBOUNCE_DELAY_MS = 300;
 
-type Props = {
+interface Props {
   /** Must keep its identity between keystrokes. */
   onSelect: (ship: Ship) => void;
   /** A button after the search field. */
   action?: ReactNode;
   renderFooter?: (query: string) => ReactNode;
-};
+}
 
 export const ShipSearchLayout = ({onSelect, action, renderFooter}: Props) => {
   const {formatMessage} = useIntl();

@@ -1,5 +1,4 @@
 import Fuse from 'fuse.js';
-
 import {normalizeText} from '../../helpers/normalizeText';
 
 export const MIN_QUERY_LENGTH = 2;

@@ -1,5 +1,4 @@
 import {useIntl} from 'react-intl';
-
 import {Button} from '../../components/Button';
 import {useNavigation} from '../../components/navigation/useNavigation';
 import {messages} from './messages';

@@ -1,26 +1,25 @@
 import {useIntl} from 'react-intl';
 import {StyleSheet, View} from 'react-native';
-
 import type {Port} from '../../api/generated';
 import {useNavigation} from '../../components/navigation/useNavigation';
 import {ProgressBar} from '../../components/ProgressBar';
 import {shipMessages} from '../../components/ships/messages';
+import {usePortTime} from '../../components/ships/usePortTime';
 import {Text} from '../../components/Text';
 import {Touchable} from '../../components/Touchable';
-import {messages} from './messages';
-import {usePortTime} from '../../components/ships/usePortTime';
 import type {
   LegDestination,
   LegOrigin,
   VoyageLeg,
 } from '../../helpers/voyageLeg';
+import {messages} from './messages';
 
-type LegEndProps = {
+interface LegEndProps {
   name: string;
   caption: string;
   port: Port | undefined;
   align?: 'right';
-};
+}
 
 const LegEnd = ({name, caption, port, align}: LegEndProps) => {
   const {openScreen} = useNavigation();

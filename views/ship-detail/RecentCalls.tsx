@@ -2,7 +2,6 @@ import {isSameYear} from 'date-fns/isSameYear';
 import ArrowDownLeft from 'lucide-react-native/icons/arrow-down-left';
 import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right';
 import {useIntl} from 'react-intl';
-
 import type {PortCall} from '../../api/generated';
 import {ListCard} from '../../components/Card';
 import {EmptyCard} from '../../components/EmptyCard';
@@ -11,11 +10,11 @@ import {InlineError} from '../../components/InlineError';
 import {ListRow} from '../../components/ListRow';
 import {useNavigation} from '../../components/navigation/useNavigation';
 import {Section} from '../../components/Section';
+import type {ShipVoyage} from '../../components/ships/useShipVoyage';
 import {SkeletonList} from '../../components/Skeleton';
 import {useNow} from '../../components/useNow';
 import {useTimeFormatter} from '../../components/useTimeFormatter';
 import {messages} from './messages';
-import type {ShipVoyage} from '../../components/ships/useShipVoyage';
 
 const MAX_CALL_COUNT = 6;
 

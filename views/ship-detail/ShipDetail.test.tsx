@@ -1,8 +1,6 @@
 import {once} from 'node:events';
-
 import {waitFor} from '@testing-library/react-native';
 import {WebSocketServer} from 'ws';
-
 import type {Ship} from '../../api/generated';
 import {selectFavouriteRefIds} from '../../store/favourites';
 import {selectShipById} from '../../store/fleet';

@@ -1,6 +1,5 @@
 import SearchX from 'lucide-react-native/icons/search-x';
 import {useIntl} from 'react-intl';
-
 import type {Ship} from '../../api/generated';
 import {Button} from '../../components/Button';
 import {Card} from '../../components/Card';
@@ -10,12 +9,12 @@ import {useFavouriteButton} from '../../components/favourites/useFavourite';
 import {useNavigation} from '../../components/navigation/useNavigation';
 import {useTopBar} from '../../components/navigation/useTopBar';
 import {Screen, ScrollContent} from '../../components/Screen';
+import {useShareShipButton} from '../../components/sharing/useShareShipButton';
 import {
   type FleetRefresh,
   useFleetRefresh,
 } from '../../components/ships/useFleetRefresh';
 import {useLiveShip} from '../../components/ships/useLiveShip';
-import {useShareShipButton} from '../../components/sharing/useShareShipButton';
 import {SkeletonBlock, SkeletonList} from '../../components/Skeleton';
 import type {RouteParams} from '../../services/routes';
 import {AddToCruisesButton} from './AddToCruisesButton';

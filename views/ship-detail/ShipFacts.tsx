@@ -1,6 +1,5 @@
 import {useIntl} from 'react-intl';
 import {StyleSheet, View} from 'react-native';
-
 import type {Ship} from '../../api/generated';
 import {ListCard} from '../../components/Card';
 import {Section} from '../../components/Section';

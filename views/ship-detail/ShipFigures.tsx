@@ -1,13 +1,12 @@
 import {useIntl} from 'react-intl';
-
 import type {Ship} from '../../api/generated';
 import {Figure} from '../../components/Figure';
 import {commonMessages} from '../../components/messages';
 import {formatDistance, formatSpeed} from '../../components/ships/shipText';
-import {getCompassPoint} from '../../helpers/geo';
-import {messages} from './messages';
 import {usePortTime} from '../../components/ships/usePortTime';
+import {getCompassPoint} from '../../helpers/geo';
 import type {VoyageLeg} from '../../helpers/voyageLeg';
+import {messages} from './messages';
 
 const MISSING_VALUE = '—';
 

@@ -1,11 +1,10 @@
 import {useIntl} from 'react-intl';
-
 import type {Ship} from '../../api/generated';
 import {Button} from '../../components/Button';
 import {FigureRow} from '../../components/Figure';
+import {useShipVoyage} from '../../components/ships/useShipVoyage';
 import {messages} from './messages';
 import {ArrivalFigure, HeadingFigure, SpeedFigure} from './ShipFigures';
-import {useShipVoyage} from '../../components/ships/useShipVoyage';
 
 /** The content of the map's ship sheet while it is collapsed. */
 export const ShipPreview = ({

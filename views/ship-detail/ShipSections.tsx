@@ -1,11 +1,11 @@
 import Radar from 'lucide-react-native/icons/radar';
 import {useIntl} from 'react-intl';
-
 import type {Ship} from '../../api/generated';
 import {Card} from '../../components/Card';
 import {EmptyState} from '../../components/EmptyState';
 import {FleetBanner} from '../../components/ships/FleetBanner';
 import {shipMessages} from '../../components/ships/messages';
+import {useShipVoyage} from '../../components/ships/useShipVoyage';
 import {useNow} from '../../components/useNow';
 import {WeatherCard} from '../../components/weather/WeatherCard';
 import {type Coordinate, hasPosition} from '../../helpers/geo';
@@ -13,7 +13,6 @@ import {isStale} from '../../helpers/staleness';
 import {messages} from './messages';
 import {RecentCalls} from './RecentCalls';
 import {ShipFacts} from './ShipFacts';
-import {useShipVoyage} from '../../components/ships/useShipVoyage';
 import {VoyageCard} from './VoyageCard';
 
 const VoyageSections = ({ship}: {ship: Ship & Coordinate}) => {
@@ -31,7 +30,10 @@ const VoyageSections = ({ship}: {ship: Ship & Coordinate}) => {
   );
 };
 
-type Props = {ship: Ship; refreshError: unknown};
+interface Props {
+  ship: Ship;
+  refreshError: unknown;
+}
 
 /** The scrolling content of Ship Detail, as a screen and as the map's sheet. */
 export const ShipSections = ({ship, refreshError}: Props) => {

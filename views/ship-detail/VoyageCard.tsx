@@ -1,12 +1,15 @@
 import {useIntl} from 'react-intl';
 import {StyleSheet, View} from 'react-native';
-
 import type {Ship} from '../../api/generated';
 import {Card} from '../../components/Card';
 import {FigureRow} from '../../components/Figure';
 import {MiniMap} from '../../components/map/MiniMap';
 import {ShipStatusPill} from '../../components/ships/ShipStatusPill';
 import {formatLineAndAge} from '../../components/ships/shipText';
+import {
+  type ShipVoyage,
+  useShipTrack,
+} from '../../components/ships/useShipVoyage';
 import {Text} from '../../components/Text';
 import {useNow} from '../../components/useNow';
 import type {Coordinate} from '../../helpers/geo';
@@ -15,16 +18,15 @@ import {selectPortsById} from '../../store/ports';
 import {LegSummary} from './LegSummary';
 import {messages} from './messages';
 import {DistanceFigure, HeadingFigure, SpeedFigure} from './ShipFigures';
-import {
-  type ShipVoyage,
-  useShipTrack,
-} from '../../components/ships/useShipVoyage';
 
 /** With no port to show, the map zooms out until a coast is likely in view. */
 const OPEN_SEA_ZOOM = 5;
 const COAST_ZOOM = 8;
 
-type Props = {ship: Ship & Coordinate; voyage: ShipVoyage};
+interface Props {
+  ship: Ship & Coordinate;
+  voyage: ShipVoyage;
+}
 
 const VoyageMap = ({ship, voyage: {leg, calls = []}}: Props) => {
   const {formatMessage} = useIntl();

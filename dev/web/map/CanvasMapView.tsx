@@ -9,7 +9,6 @@ import {
   useState,
 } from 'react';
 import {type LayoutChangeEvent, StyleSheet, View} from 'react-native';
-
 import {getCoordinateAtOffset, type Size} from '../../../helpers/mercator';
 import type {MapViewProps} from '../../../services/map';
 import {drawGeography} from './drawGeography';

@@ -1,8 +1,7 @@
 import {feature, mesh} from 'topojson-client';
 import type {GeometryCollection, Topology} from 'topojson-specification';
-import coarseUrl from 'world-atlas/countries-50m.json?url';
 import detailedUrl from 'world-atlas/countries-10m.json?url';
-
+import coarseUrl from 'world-atlas/countries-50m.json?url';
 import {unwrapTrack} from '../../../helpers/geo';
 import {type Point, projectCoordinate} from '../../../helpers/mercator';
 

@@ -1,5 +1,4 @@
 import type {CSSProperties} from 'react';
-
 import {SHIP_COLORS} from '../../../helpers/lineColors';
 import {
   SHIP_MARKER,

@@ -1,5 +1,4 @@
 import type {CSSProperties} from 'react';
-
 import {unwrapTrack} from '../../../helpers/geo';
 import {
   getMetresPerPoint,

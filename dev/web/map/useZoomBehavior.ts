@@ -14,7 +14,6 @@ import {
   useRef,
   useState,
 } from 'react';
-
 import {
   type Camera,
   getWorldSize,

@@ -1,5 +1,4 @@
 import {createContext, use} from 'react';
-
 import type {Coordinate} from '../../../helpers/geo';
 import {
   type Camera,
