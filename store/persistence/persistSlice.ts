@@ -6,6 +6,10 @@ import {
   type PersistConfig,
 } from 'redux-persist';
 import type {KeyValueStorage} from '../../services/storage';
+import {createCacheStorage} from './cacheStorage';
+
+/** For an engine that takes and returns objects. redux-persist's types omit `deserialize`. */
+export const WITHOUT_SERIALIZATION = {serialize: false, deserialize: false};
 
 export interface PersistOptions {
   version: number;
@@ -34,7 +38,8 @@ export const persistSlice = <State extends object>(
   {version, migrations = {}}: PersistOptions,
 ): Reducer<State> =>
   createPersistedReducer(slice, {
-    storage,
+    ...WITHOUT_SERIALIZATION,
+    storage: createCacheStorage(storage),
     version,
     migrate: createMigrate(migrations),
   });

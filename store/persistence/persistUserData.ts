@@ -7,6 +7,7 @@ import {
   createPersistedReducer,
   type NamedReducer,
   type PersistOptions,
+  WITHOUT_SERIALIZATION,
 } from './persistSlice';
 import {createTableStorage} from './tableStorage';
 
@@ -78,10 +79,8 @@ export const persistTable = <Values extends RowValues>(
   options: PersistOptions,
 ): Reducer<SyncedTable<Values>> => {
   const engine = createTableStorage(target.storage);
-  // The engine takes and returns objects. redux-persist's types omit `deserialize`.
-  const serialization = {serialize: false, deserialize: false};
   return createPersistedReducer(slice, {
     ...createGuardedConfig(engine, target, options),
-    ...serialization,
+    ...WITHOUT_SERIALIZATION,
   });
 };
