@@ -23,6 +23,8 @@ export type MapViewProps = {
   isInteractive: boolean;
   colors: MapColors;
   accessibilityLabel: string;
+  /** The height that a sheet covers at the bottom. The provider's logo stays above it. */
+  coveredHeight?: number;
   /** Called when a gesture or an animation ends. */
   onCameraIdle?: (camera: Camera) => void;
   /** Called for a tap that hits no marker. */

@@ -8,6 +8,7 @@ import {createMapStyle} from './createMapStyle';
 import {fromLatLng, toLatLng} from './latLng';
 
 const ANIMATION_DURATION_MS = 450;
+const PADDING_DELAY_MS = ANIMATION_DURATION_MS + 150;
 
 export const MetresPerPointContext = createContext(1);
 
@@ -18,12 +19,25 @@ const toGoogleCamera = ({center, zoom}: Camera) => ({
   pitch: 0,
 });
 
+/** Lifts Google's logo, which its terms require to stay visible. */
+const useLogoPadding = (coveredHeight: number) => {
+  const [inset, setInset] = useState(coveredHeight);
+  useEffect(() => {
+    // A padding change cancels a running camera animation on Android.
+    const timer = setTimeout(setInset, PADDING_DELAY_MS, coveredHeight);
+    return () => clearTimeout(timer);
+  }, [coveredHeight]);
+  // Equal padding at the top keeps the camera's centre at the centre of the view.
+  return {top: inset, right: 0, bottom: inset, left: 0};
+};
+
 export const GoogleMapView = ({
   camera,
   isAnimated,
   isInteractive,
   colors,
   accessibilityLabel,
+  coveredHeight = 0,
   onCameraIdle,
   onPress,
   onTilesLoad,
@@ -32,6 +46,7 @@ export const GoogleMapView = ({
   const mapRef = useRef<MapView>(null);
   const [isReady, setIsReady] = useState(false);
   const [idleCamera, setIdleCamera] = useState(camera);
+  const mapPadding = useLogoPadding(coveredHeight);
   const mapStyle = useMemo(() => createMapStyle(colors), [colors]);
 
   useEffect(() => {
@@ -75,6 +90,7 @@ export const GoogleMapView = ({
         accessibilityLabel={accessibilityLabel}
         customMapStyle={mapStyle}
         initialCamera={toGoogleCamera(camera)}
+        mapPadding={mapPadding}
         maxZoomLevel={MAX_MAP_ZOOM}
         scrollEnabled={isInteractive}
         zoomEnabled={isInteractive}

@@ -1,4 +1,4 @@
-import {act, render, screen} from '@testing-library/react-native';
+import {act, render, screen, waitFor} from '@testing-library/react-native';
 import type {ReactNode} from 'react';
 import {PixelRatio, Platform} from 'react-native';
 
@@ -153,3 +153,16 @@ test.each([
     );
   },
 );
+
+test('the logo moves above a sheet, and the centre stays', async () => {
+  render(createMap());
+
+  screen.update(createMap({coveredHeight: 200}));
+
+  await waitFor(() =>
+    expect(getNativeProps('MapView').mapPadding).toMatchObject({
+      top: 200,
+      bottom: 200,
+    }),
+  );
+});

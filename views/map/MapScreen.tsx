@@ -16,6 +16,7 @@ import {selectPorts} from '../../store/ports';
 import {ActiveSheet} from './ActiveSheet';
 import {FleetMarkers} from './FleetMarkers';
 import {MapControls} from './MapControls';
+import {SetSheetHeightContext} from './MapSheet';
 import {MapStatus} from './MapStatus';
 import {messages} from './messages';
 import {NearbyLayer} from './NearbyLayer';
@@ -25,6 +26,8 @@ import {useMapState} from './useMapState';
 import {useTileStatus} from './useTileStatus';
 
 const NO_PORTS: Port[] = [];
+/** The map pads its top by the same amount, and needs some height left between the two. */
+const MAX_COVERED_FRACTION = 0.45;
 
 export const MapScreen = () => {
   const {formatMessage} = useIntl();
@@ -36,6 +39,7 @@ export const MapScreen = () => {
   const selectedShip = useLiveShip(state.selectedShipId);
   const ports = useAppSelector(selectPorts);
   const [arePortsShown, setArePortsShown] = useState(true);
+  const [sheetHeight, setSheetHeight] = useState(0);
   const {hasTileFailure, onTilesLoad} = useTileStatus();
   const openPort = useCallback(
     (port: MapPort) => openScreen('PortDetail', {portId: port.id}),
@@ -49,6 +53,10 @@ export const MapScreen = () => {
         isInteractive
         camera={camera.target}
         accessibilityLabel={formatMessage(messages.mapLabel)}
+        coveredHeight={Math.min(
+          sheetHeight,
+          size.height * MAX_COVERED_FRACTION,
+        )}
         onCameraIdle={camera.setCurrent}
         onTilesLoad={onTilesLoad}
         onPress={isPicking ? nearMe.pickPoint : state.closeSheets}>
@@ -86,11 +94,13 @@ export const MapScreen = () => {
           hasTileFailure={hasTileFailure}
         />
       </MapControls>
-      <ActiveSheet
-        state={state}
-        selectedShip={selectedShip}
-        refreshError={fleet.error}
-      />
+      <SetSheetHeightContext value={setSheetHeight}>
+        <ActiveSheet
+          state={state}
+          selectedShip={selectedShip}
+          refreshError={fleet.error}
+        />
+      </SetSheetHeightContext>
     </View>
   );
 };
