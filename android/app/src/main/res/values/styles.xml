@@ -5,8 +5,6 @@
         <item name="android:editTextBackground">@drawable/rn_edit_text_material</item>
         <item name="android:windowBackground">@color/background</item>
         <item name="android:windowSplashScreenBackground" tools:targetApi="31">@color/sky</item>
-        <!-- react-native-navigation handles edge-to-edge insets only when this is explicitly false. -->
-        <item name="android:windowOptOutEdgeToEdgeEnforcement" tools:targetApi="35">false</item>
     </style>
 
     <style name="CountdownWidget" />
