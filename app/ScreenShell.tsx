@@ -21,8 +21,9 @@ export const ScreenShell = ({children}: PropsWithChildren) => {
         <GestureHandlerRootView
           style={[styles.root, {backgroundColor: theme.colors.background}]}>
           <KeyboardAvoidance>
-            <SheetHost>{children}</SheetHost>
-            <ToastHost />
+            <ToastHost>
+              <SheetHost>{children}</SheetHost>
+            </ToastHost>
           </KeyboardAvoidance>
         </GestureHandlerRootView>
       </RawIntlProvider>

@@ -1,4 +1,10 @@
-import type {PropsWithChildren, ReactNode, Ref} from 'react';
+import {
+  useContext,
+  useEffect,
+  type PropsWithChildren,
+  type ReactNode,
+  type Ref,
+} from 'react';
 import {
   RefreshControl,
   ScrollView,
@@ -9,6 +15,20 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {SCREEN_MARGIN} from '../theme/theme';
 import {createThemedStyles, useTheme} from '../theme/useTheme';
 import {Text} from './Text';
+import {SetFooterHeightContext} from './toast/ToastHost';
+
+/** Reports its height, so that a toast does not cover it. */
+const Footer = ({children}: PropsWithChildren) => {
+  const setFooterHeight = useContext(SetFooterHeightContext);
+  useEffect(() => () => setFooterHeight(0), [setFooterHeight]);
+  return (
+    <View
+      style={useStyles().footer}
+      onLayout={({nativeEvent}) => setFooterHeight(nativeEvent.layout.height)}>
+      {children}
+    </View>
+  );
+};
 
 interface ScreenProps extends PropsWithChildren {
   /** Stays at the bottom, above the home indicator and the keyboard. */
@@ -26,7 +46,7 @@ export const Screen = ({footer, children}: ScreenProps) => {
         {paddingTop: insets.top, paddingBottom: insets.bottom},
       ]}>
       <View style={styles.fill}>{children}</View>
-      {!!footer && <View style={styles.footer}>{footer}</View>}
+      {!!footer && <Footer>{footer}</Footer>}
     </View>
   );
 };

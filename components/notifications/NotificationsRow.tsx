@@ -45,7 +45,8 @@ export const NotificationsRow = () => {
       leading={<IconTile icon={Bell} />}
       control={
         <Switch
-          aria-label={formatMessage(messages.title)}
+          // The native switch ignores aria-label.
+          accessibilityLabel={formatMessage(messages.title)}
           value={isEnabled}
           onValueChange={handleChange}
           thumbColor={colors.onImage}

@@ -63,7 +63,8 @@ export const SortableRow = ({name, removeLabel, onRemove, children}: Props) => {
   );
 
   return (
-    <View style={isDragging && styles.dragged}>
+    // Otherwise the shadow would create the native view mid-drag, and move the touched row into it.
+    <View collapsable={false} style={isDragging && styles.dragged}>
       <CardSegment
         isFirst={isFirst || isDragging}
         isLast={isLast || isDragging}>

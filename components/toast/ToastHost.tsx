@@ -1,4 +1,10 @@
-import {useEffect, useSyncExternalStore} from 'react';
+import {
+  createContext,
+  useEffect,
+  useState,
+  useSyncExternalStore,
+  type PropsWithChildren,
+} from 'react';
 import {useIntl} from 'react-intl';
 import {View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
@@ -36,8 +42,7 @@ const ToastBar = ({text, onUndo}: Partial<ToastContent>) => {
 
 const toastConfig: ToastConfig = {notice: ({props}) => <ToastBar {...props} />};
 
-/** Draws the current toast inside the visible screen, which keeps it above native tabs and modals. */
-export const ToastHost = () => {
+const CurrentToast = ({footerHeight}: {footerHeight: number}) => {
   const insets = useSafeAreaInsets();
   const toast = useSyncExternalStore(
     currentToast.subscribe,
@@ -55,12 +60,27 @@ export const ToastHost = () => {
         config={toastConfig}
         type="notice"
         position="bottom"
-        bottomOffset={insets.bottom + 12}
+        bottomOffset={insets.bottom + footerHeight + 12}
         autoHide={false}
         avoidKeyboard={false}
         onHide={hideToast}
       />
     )
+  );
+};
+
+export const SetFooterHeightContext = createContext<(height: number) => void>(
+  () => {},
+);
+
+/** Draws the current toast inside the visible screen, which keeps it above native tabs and modals. */
+export const ToastHost = ({children}: PropsWithChildren) => {
+  const [footerHeight, setFooterHeight] = useState(0);
+  return (
+    <SetFooterHeightContext value={setFooterHeight}>
+      {children}
+      <CurrentToast footerHeight={footerHeight} />
+    </SetFooterHeightContext>
   );
 };
 

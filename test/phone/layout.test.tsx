@@ -12,6 +12,7 @@ import {
   useSafeAreaFrame,
   useSafeAreaInsets,
 } from 'react-native-safe-area-context';
+import Toast from 'react-native-toast-message';
 import type {ReactTestInstance} from 'react-test-renderer';
 import {showToast} from '../../components/toast/toast';
 import {
@@ -163,6 +164,17 @@ describe('a toast', () => {
     expect(screen.getAllByText('Saved')).toEqual([
       getVisibleScreen().getByText('Saved'),
     ]);
+  });
+
+  test('lies above the footer and the home indicator', async () => {
+    const button = await openQuoteForm();
+    fireEvent(button, 'layout', {nativeEvent: {layout: {height: 72}}});
+
+    await act(async () => showToast({text: 'Saved'}));
+
+    expect(screen.UNSAFE_getByType(Toast).props.bottomOffset).toBeGreaterThan(
+      HOME_INDICATOR_HEIGHT + 72,
+    );
   });
 
   test('moves to the tab when the modal closes', async () => {
