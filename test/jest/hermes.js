@@ -24,7 +24,7 @@ const MISSING_MEMBERS = [
   [Map, ['groupBy']],
   [Object, ['groupBy']],
   [String.prototype, ['isWellFormed', 'toWellFormed']],
-  [global, ['FinalizationRegistry', 'structuredClone', 'TextDecoder']],
+  [global, ['structuredClone', 'TextDecoder']],
 ];
 
 for (const [owner, names] of MISSING_MEMBERS) {
