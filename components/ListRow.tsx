@@ -1,10 +1,14 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
+import {useServices} from '../services/useServices';
 import type {ColorRole} from '../theme/theme';
 import {useTheme} from '../theme/useTheme';
 import {Text} from './Text';
 import {Touchable, type TouchableProps} from './Touchable';
+
+/** Above this, `trailing` moves below the title. */
+const MAX_SINGLE_ROW_FONT_SCALE = 1.3;
 
 interface Props extends Omit<TouchableProps, 'children' | 'style'> {
   title: ReactNode;
@@ -15,6 +19,8 @@ interface Props extends Omit<TouchableProps, 'children' | 'style'> {
   trailing?: ReactNode;
   /** A control with a touch target of its own, such as a star or a switch. */
   control?: ReactNode;
+  /** A radio or check mark, which stays at the end of the row at any text size. */
+  mark?: ReactNode;
   hasChevron?: boolean;
 }
 
@@ -25,16 +31,19 @@ export const ListRow = ({
   leading,
   trailing,
   control,
+  mark,
   hasChevron = false,
   ...touchableProps
 }: Props) => {
   const {colors} = useTheme();
+  const isStacked =
+    useServices().device.getFontScale() > MAX_SINGLE_ROW_FONT_SCALE;
   const contentStyle = [styles.content, !!control && styles.beforeControl];
   const content = (
     <>
       {leading}
-      <View style={styles.details}>
-        <View style={styles.texts}>
+      <View style={isStacked ? styles.stackedDetails : styles.details}>
+        <View style={isStacked ? styles.stackedTexts : styles.texts}>
           <Text variant="bodyStrong" color={titleColor}>
             {title}
           </Text>
@@ -46,6 +55,7 @@ export const ListRow = ({
         </View>
         {trailing}
       </View>
+      {mark}
       {hasChevron && <ChevronRight size={18} color={colors.textMuted} />}
     </>
   );
@@ -77,15 +87,9 @@ const styles = StyleSheet.create({
     gap: 12,
   },
   beforeControl: {paddingRight: 0},
-  // With large text, `trailing` wraps below the title.
-  details: {
-    flex: 1,
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    columnGap: 10,
-    rowGap: 4,
-  },
-  texts: {flexGrow: 1, flexBasis: '62%'},
+  details: {flex: 1, flexDirection: 'row', alignItems: 'center', gap: 10},
+  texts: {flex: 1},
+  stackedDetails: {flex: 1, alignItems: 'flex-end', gap: 4},
+  stackedTexts: {alignSelf: 'stretch'},
   control: {paddingRight: 4},
 });

@@ -24,6 +24,7 @@ test.each([
   ['2027-01-10T11:00:01Z', {unit: 'minute', count: 59}],
   ['2027-01-10T08:30:00Z', {unit: 'hour', count: 3}],
   ['2027-01-08T11:00:00Z', {unit: 'day', count: 2}],
+  ['2023-07-16T23:00:00Z', {unit: 'year', count: 3}],
 ])('the age of %s is %j', (timestamp, expected) => {
   expect(getAge(timestamp, NOW)).toEqual(expected);
 });

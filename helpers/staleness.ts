@@ -2,6 +2,7 @@ import {
   millisecondsInDay,
   millisecondsInHour,
   millisecondsInMinute,
+  millisecondsInYear,
 } from 'date-fns/constants';
 
 const STALE_AGE_MS = 30 * millisecondsInMinute;
@@ -10,7 +11,7 @@ const UNKNOWN_STATUS_AGE_MS = millisecondsInDay;
 type Report = {updatedAt: string | null};
 type Instant = Date | number;
 
-export type Age = {unit: 'minute' | 'hour' | 'day'; count: number};
+export type Age = {unit: 'minute' | 'hour' | 'day' | 'year'; count: number};
 
 /** A timestamp ahead of the device's clock has age 0, a missing one Infinity. */
 const getAgeMs = (timestamp: string | null, now: Instant): number =>
@@ -40,5 +41,8 @@ export const getAge = (timestamp: string, now: Instant): Age => {
   if (ageMs < millisecondsInDay) {
     return {unit: 'hour', count: Math.floor(ageMs / millisecondsInHour)};
   }
-  return {unit: 'day', count: Math.floor(ageMs / millisecondsInDay)};
+  if (ageMs < millisecondsInYear) {
+    return {unit: 'day', count: Math.floor(ageMs / millisecondsInDay)};
+  }
+  return {unit: 'year', count: Math.floor(ageMs / millisecondsInYear)};
 };

@@ -1,4 +1,5 @@
 import NetInfo from '@react-native-community/netinfo';
+import {PixelRatio} from 'react-native';
 import {getVersion} from 'react-native-device-info';
 import {trigger} from 'react-native-haptic-feedback';
 import {
@@ -11,6 +12,7 @@ import type {Device, Haptics, NetworkMonitor} from '../services/device';
 
 export const device: Device = {
   getAppVersion: getVersion,
+  getFontScale: () => PixelRatio.getFontScale(),
   getTimeZone,
   getLocaleUnits: () => ({
     temperature: getTemperatureUnit(),

@@ -2,6 +2,8 @@ import type {Units} from '../helpers/units';
 
 export interface Device {
   getAppVersion(): string;
+  /** The user's text size, where 1 is the default. */
+  getFontScale(): number;
   /** The IANA time zone name. */
   getTimeZone(): string;
   getLocaleUnits(): Units;

@@ -4,6 +4,7 @@ import {seedCruise, setNow} from '../../test/jest/logbook';
 
 const losAngelesDevice = {
   getAppVersion: () => '1.0.0',
+  getFontScale: () => 1,
   getTimeZone: () => 'America/Los_Angeles',
   getLocaleUnits: () =>
     ({temperature: 'celsius', length: 'metres', clock: '24h'}) as const,

@@ -24,7 +24,7 @@ export const TemplateOption = ({template, isSelected, onSelect}: Props) => {
       subtitle={formatMessage(checklistMessages.templateItemCount, {
         count: items.length,
       })}
-      trailing={<RadioMark isSelected={isSelected} />}
+      mark={<RadioMark isSelected={isSelected} />}
       onPress={onSelect}
     />
   );

@@ -1,7 +1,7 @@
 import {createMessages} from '../../i18n/createMessages';
 
 export const shipMessages = createMessages('ships', {
-  age: '{count, plural, =0 {just now} other {{unit, select, minute {{count} min} hour {{count} h} other {{count, plural, one {# day} other {# days}}}} ago}}',
+  age: '{count, plural, =0 {just now} other {{unit, select, minute {{count} min} hour {{count} h} year {{count, plural, one {# year} other {# years}}} other {{count, plural, one {# day} other {# days}}}} ago}}',
   anchoredOff: 'Anchored off {port}',
   distance: '{distance} nm',
   dockedIn: 'Docked in {port}',

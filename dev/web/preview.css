@@ -195,3 +195,22 @@ body {
 .dialog button.cancel {
   font-family: Inter-SemiBold;
 }
+
+/* Draws react-native-web's switch (track, thumb, input) the way iOS does. */
+div:has(> input[role='switch']) {
+  width: 51px !important;
+  height: 31px !important;
+}
+div:has(> input[role='switch']) > div:first-child {
+  height: 100%;
+  border-radius: 16px !important;
+}
+div:has(> input[role='switch']) > div:nth-child(2) {
+  width: 27px !important;
+  height: 27px !important;
+  margin-left: 2px !important;
+  background: #fff !important;
+}
+div:has(> input[role='switch']:checked) > div:nth-child(2) {
+  margin-left: -29px !important;
+}

@@ -24,6 +24,7 @@ export const createPreviewServices = (navigator: Navigator): Services => ({
   DatePicker: PreviewDatePicker,
   device: {
     getAppVersion: () => version,
+    getFontScale: () => Number(sessionStorage.getItem('fontScale') ?? 1),
     getTimeZone: () => Intl.DateTimeFormat().resolvedOptions().timeZone,
     getLocaleUnits: () =>
       window.navigator.language === 'en-US'

@@ -27,6 +27,7 @@ export const createFakeServices = (
     DatePicker: FakeDatePicker,
     device: {
       getAppVersion: () => '1.0.0',
+      getFontScale: () => 1,
       getTimeZone: (): string => 'UTC',
       getLocaleUnits: (): ReturnType<Services['device']['getLocaleUnits']> => ({
         temperature: 'celsius',

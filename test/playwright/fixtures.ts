@@ -4,7 +4,10 @@ export {expect};
 
 export const test = baseTest.extend({
   baseURL: process.env.PREVIEW_URL,
-  page: async ({page}, runTest) => {
+  page: async ({page}, runTest, {project}) => {
+    if (project.name === 'large-text') {
+      await page.addInitScript(() => sessionStorage.setItem('fontScale', '2'));
+    }
     const uncaughtErrors: Error[] = [];
     page.on('pageerror', error => uncaughtErrors.push(error));
     await runTest(page);

@@ -28,7 +28,7 @@ const LineRow = ({title, shipCount, icon, isChecked, onPress}: RowProps) => {
       leading={icon}
       title={title}
       subtitle={formatMessage(messages.shipCount, {shipCount})}
-      trailing={<RadioMark isSelected={isChecked} />}
+      mark={<RadioMark isSelected={isChecked} />}
       onPress={onPress}
     />
   );

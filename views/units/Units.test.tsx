@@ -13,12 +13,12 @@ test('an override changes the unit that the weather is shown in', async () => {
   expect(await getVisibleScreen().findByText(/°F/)).toBeOnTheScreen();
 });
 
-test('Automatic removes the override', async () => {
+test('Auto removes the override', async () => {
   const {openScreen, store} = await launchApp();
   await openScreen('Units');
   fireEvent.press(getVisibleScreen().getByText('°F'));
 
-  fireEvent.press(getVisibleScreen().getAllByText('Automatic')[0]!);
+  fireEvent.press(getVisibleScreen().getAllByText('Auto')[0]!);
 
   expect(selectUnitOverrides(store.getState())).toStrictEqual({});
 });

@@ -2,8 +2,8 @@ import {createMessages} from '../../i18n/createMessages';
 
 export const messages = createMessages('units', {
   title: 'Units',
-  auto: 'Automatic',
-  hint: 'Automatic follows your phone’s region. Speeds are in knots and distances in nautical miles.',
+  auto: 'Auto',
+  hint: 'Auto follows your phone’s region. Speeds are in knots and distances in nautical miles.',
   temperature: 'Temperature',
   celsius: '°C',
   fahrenheit: '°F',
