@@ -55,7 +55,7 @@ const restrictLayer = (directories, higherLayers) =>
 module.exports = {
   root: true,
   extends: '@react-native',
-  ignorePatterns: ['android', 'ios', 'out', 'server'],
+  ignorePatterns: ['android', 'api/generated.ts', 'ios', 'out', 'server'],
   rules: {
     'no-restricted-syntax': [
       'error',
