@@ -1,6 +1,6 @@
 import type {PushContent, PushSender} from '../services/pushSender';
 
-export interface RecordedPush extends PushContent {
+interface RecordedPush extends PushContent {
   cruiseId: string;
   at: Date;
 }

@@ -18,7 +18,7 @@ export type Countdown =
   | {phase: 'today' | 'during'; dayNumber: number; dayCount: number}
   | {phase: 'after'};
 
-export interface TimeLeft {
+interface TimeLeft {
   days: number;
   hours: number;
   minutes: number;

@@ -9,7 +9,7 @@ interface SearchablePort {
 }
 
 /** Each text starts with a space, so that " word" finds the start of any word. */
-export interface PortIndexEntry<Port extends SearchablePort> {
+interface PortIndexEntry<Port extends SearchablePort> {
   port: Port;
   /** The name, then the aliases. */
   namesText: string;

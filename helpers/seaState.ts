@@ -9,7 +9,7 @@ const SEA_STATES = [
   ['high', 9],
 ] as const;
 
-export type SeaState = (typeof SEA_STATES)[number][0] | 'veryHigh';
+type SeaState = (typeof SEA_STATES)[number][0] | 'veryHigh';
 
 export const getSeaState = (waveM: number): SeaState =>
   SEA_STATES.find(([, maxWaveM]) => waveM <= maxWaveM)?.[0] ?? 'veryHigh';

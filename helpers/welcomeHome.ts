@@ -22,7 +22,7 @@ export interface ScheduledWelcome {
 
 export type WelcomeSchedule = Record<string, ScheduledWelcome>;
 
-export interface WelcomePlan<Cruise> {
+interface WelcomePlan<Cruise> {
   /** Notifications to schedule, soonest first. Those whose `at` has passed are delivered at once. */
   notifications: {cruise: Cruise; at: Date}[];
   /** Cruises whose notification has been delivered, or whose delivery time has passed. */

@@ -5,7 +5,7 @@ import {type CruiseDates, getCountdown} from './countdown';
 import {createCruiseUrl, CRUISES_URL} from './cruiseLinks';
 import {formatDate} from './dateFormat';
 
-export type WidgetContent = Omit<WidgetEntry, 'validFrom' | 'timeZone'>;
+type WidgetContent = Omit<WidgetEntry, 'validFrom' | 'timeZone'>;
 
 export interface WidgetCruise extends CruiseDates {
   id: string;

@@ -4,7 +4,7 @@ import {packPorts, unpackPort, type PackedPort} from './packedPorts';
 
 export type {Port};
 
-export interface PortsState {
+interface PortsState {
   rows: PackedPort[];
   /** When the directory was last downloaded, in epoch milliseconds. */
   refreshedAt: number | null;

@@ -2,7 +2,7 @@ import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
 import type {Units} from '../helpers/units';
 import type {ThemePreference} from '../theme/theme';
 
-export interface SettingsState {
+interface SettingsState {
   theme: ThemePreference;
   pushEnabled: boolean;
   /** A unit that is absent here follows the phone's locale. */

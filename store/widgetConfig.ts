@@ -4,7 +4,7 @@ import {userDataErased} from './userData';
 
 export const NEXT_CRUISE_TARGET = 'next';
 
-export interface WidgetConfig {
+interface WidgetConfig {
   /** A cruise id, or `NEXT_CRUISE_TARGET`. */
   target: string;
   style: WidgetStyle;

@@ -16,7 +16,7 @@ const MAX_VOYAGE_NIGHTS = 400;
 const REFRESH_INTERVAL_MS = 15 * 60_000;
 const MAX_REUSED_AGE_S = 60;
 
-export interface VoyageState {
+interface VoyageState {
   voyage: Voyage | undefined;
   isLoading: boolean;
   error: unknown;

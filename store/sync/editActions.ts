@@ -1,7 +1,7 @@
 import {createAction, isFluxStandardAction} from '@reduxjs/toolkit';
 import type {PayloadAction} from '@reduxjs/toolkit';
 
-export type EditAction<Payload = unknown> = PayloadAction<
+type EditAction<Payload = unknown> = PayloadAction<
   Payload,
   string,
   {editTimestamp: number}

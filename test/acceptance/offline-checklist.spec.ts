@@ -4,7 +4,7 @@ import {
   openChecklists,
   tickFirstItems,
 } from '../playwright/checklists';
-import {linkDevices} from '../playwright/devices';
+import {launchLinkedDevices} from '../playwright/devices';
 import {expect, test} from '../playwright/fixtures';
 
 test('a packing list made offline reaches a linked device after reconnecting', async ({
@@ -12,10 +12,7 @@ test('a packing list made offline reaches a linked device after reconnecting', a
   context,
   browser,
 }) => {
-  const tablet = await browser.newPage();
-  await launchApp(phone);
-  await launchApp(tablet);
-  await linkDevices(phone, tablet);
+  const tablet = await launchLinkedDevices(phone, browser);
 
   await context.setOffline(true);
   await openChecklists(phone);

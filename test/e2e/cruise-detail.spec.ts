@@ -6,7 +6,7 @@ import {
   pressButton,
 } from '../playwright/app';
 import {addCruise, getCruiseDates} from '../playwright/cruises';
-import {linkDevices} from '../playwright/devices';
+import {launchLinkedDevices} from '../playwright/devices';
 import {expect, test} from '../playwright/fixtures';
 import {addPhotos} from '../playwright/photos';
 
@@ -30,10 +30,7 @@ test('a photo added offline appears on a linked device', async ({
   context,
   browser,
 }) => {
-  const tablet = await browser.newPage();
-  await launchApp(phone);
-  await launchApp(tablet);
-  await linkDevices(phone, tablet);
+  const tablet = await launchLinkedDevices(phone, browser);
   await addCruise(phone, {shipName, ...(await getCruiseDates(phone, -40))});
   await pressButton(phone, new RegExp(shipName));
   await context.setOffline(true);

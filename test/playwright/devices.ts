@@ -1,5 +1,5 @@
-import type {Page} from '@playwright/test';
-import {openTab, pressButton} from './app';
+import type {Browser, Page} from '@playwright/test';
+import {launchApp, openTab, pressButton} from './app';
 
 export const openLinkDevice = async (page: Page): Promise<void> => {
   await openTab(page, 'More');
@@ -16,7 +16,7 @@ export const enterLinkCode = async (
 };
 
 /** Makes `joiningDevice` join the account of `accountDevice`. Both end on More. */
-export const linkDevices = async (
+const linkDevices = async (
   accountDevice: Page,
   joiningDevice: Page,
 ): Promise<void> => {
@@ -28,4 +28,16 @@ export const linkDevices = async (
   await openLinkDevice(joiningDevice);
   await enterLinkCode(joiningDevice, code);
   await joiningDevice.getByText('This device is now linked').waitFor();
+};
+
+/** Launches the app on `phone` and on a second device that joins its account. Returns that device. */
+export const launchLinkedDevices = async (
+  phone: Page,
+  browser: Browser,
+): Promise<Page> => {
+  const tablet = await browser.newPage();
+  await launchApp(phone);
+  await launchApp(tablet);
+  await linkDevices(phone, tablet);
+  return tablet;
 };

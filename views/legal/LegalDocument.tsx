@@ -7,7 +7,7 @@ import {Screen, ScrollContent} from '../../components/Screen';
 import {Text} from '../../components/Text';
 import {SCREEN_MARGIN} from '../../theme/theme';
 
-export interface LegalText {
+interface LegalText {
   title: MessageDescriptor;
   summary: MessageDescriptor;
   sections: Record<'heading' | 'body', MessageDescriptor>[];

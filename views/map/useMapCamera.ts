@@ -65,5 +65,3 @@ export const useMapCamera = (size: Size) => {
 
   return {...cameras, setCurrent, fitPoints, focusPoint};
 };
-
-export type MapCamera = ReturnType<typeof useMapCamera>;

@@ -6,7 +6,7 @@ import {
 import type {Coordinate} from '../../helpers/geo';
 import {useServices} from '../../services/useServices';
 
-export type NearMeState =
+type NearMeState =
   | LocationResult
   | {status: 'off' | 'picking'; origin?: undefined}
   | {status: 'picked'; origin: Coordinate};

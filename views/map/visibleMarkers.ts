@@ -29,7 +29,7 @@ const CLUSTER_RADIUS = 17;
 
 type RankedPort = MapPort & {cruiseTier: number};
 
-export type VisibleMarkers<Ship, Port> = ShipGroups<Ship> & {
+type VisibleMarkers<Ship, Port> = ShipGroups<Ship> & {
   portPins: PortPin<Port>[];
 };
 

@@ -18,7 +18,7 @@ export const QUOTE_RULES = {
   notes: {maxLength: 1000},
 };
 
-export interface QuoteFormValues extends Omit<QuoteFields, 'region'> {
+interface QuoteFormValues extends Omit<QuoteFields, 'region'> {
   region: Region | '';
 }
 
