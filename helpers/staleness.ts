@@ -2,11 +2,11 @@ import {
   millisecondsInDay,
   millisecondsInHour,
   millisecondsInMinute,
-  millisecondsInYear,
 } from 'date-fns/constants';
 
 const STALE_AGE_MS = 30 * millisecondsInMinute;
 const UNKNOWN_STATUS_AGE_MS = millisecondsInDay;
+const YEAR_MS = 365 * millisecondsInDay;
 
 type Report = {updatedAt: string | null};
 type Instant = Date | number;
@@ -41,8 +41,8 @@ export const getAge = (timestamp: string, now: Instant): Age => {
   if (ageMs < millisecondsInDay) {
     return {unit: 'hour', count: Math.floor(ageMs / millisecondsInHour)};
   }
-  if (ageMs < millisecondsInYear) {
+  if (ageMs < YEAR_MS) {
     return {unit: 'day', count: Math.floor(ageMs / millisecondsInDay)};
   }
-  return {unit: 'year', count: Math.floor(ageMs / millisecondsInYear)};
+  return {unit: 'year', count: Math.floor(ageMs / YEAR_MS)};
 };
