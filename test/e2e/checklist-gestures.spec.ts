@@ -49,7 +49,7 @@ test('"Keep editing" after a tap outside the sheet keeps the typed text', async 
   await pressButton(page, 'Edit Passport');
   await fillField(page, 'Item', 'Two passports');
   await page
-    .getByLabel('Close', {exact: true})
+    .getByRole('button', {name: 'Close'})
     .click({position: {x: 20, y: 20}});
 
   await pressButton(page, 'Keep editing');
