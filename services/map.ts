@@ -1,5 +1,4 @@
 import type {ComponentType, ReactNode} from 'react';
-
 import type {Coordinate} from '../helpers/geo';
 import type {ShipColorName} from '../helpers/lineColors';
 import type {Camera} from '../helpers/mercator';

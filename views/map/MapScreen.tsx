@@ -2,7 +2,6 @@ import {useCallback, useState} from 'react';
 import {useIntl} from 'react-intl';
 import {StyleSheet, View} from 'react-native';
 import {useSafeAreaFrame} from 'react-native-safe-area-context';
-
 import type {Port} from '../../api/generated';
 import type {MapPort} from '../../components/map/portLabels';
 import {ThemedMap} from '../../components/map/ThemedMap';

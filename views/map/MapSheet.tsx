@@ -1,7 +1,6 @@
 import BottomSheet, {type BottomSheetProps} from '@gorhom/bottom-sheet';
 import {createContext, useContext, useEffect, type Ref} from 'react';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-
 import {SheetBackground, SheetHandle} from '../../components/Sheet';
 
 type Props = BottomSheetProps & {
