@@ -7,7 +7,6 @@ import {
 const STALE_AGE_MS = 30 * millisecondsInMinute;
 const UNKNOWN_STATUS_AGE_MS = millisecondsInDay;
 const YEAR_MS = 365 * millisecondsInDay;
-const YEAR_MS = 365 * millisecondsInDay;
 
 type Report = {updatedAt: string | null};
 type Instant = Date | number;

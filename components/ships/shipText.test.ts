@@ -11,7 +11,7 @@ test.each([
   ['2027-01-10T11:29:00Z', 'Last seen 31 min ago'],
   ['2027-01-10T09:00:00Z', 'Last seen 3 h ago'],
   ['2027-01-09T09:00:00Z', 'Last seen 1 day ago'],
-  ['2023-07-16T09:00:00Z', 'Last seen 1,274 days ago'],
+  ['2023-07-16T09:00:00Z', 'Last seen 3 years ago'],
   [null, 'No position yet'],
 ])('a fix at %s reads "%s"', (updatedAt, expected) => {
   expect(formatLineAndAge(intl, createShip({updatedAt}), NOW)).toBe(
