@@ -1,12 +1,14 @@
 import pytest
 
+from dev.quotes import build_quote_submission
+
 
 @pytest.fixture
 def api(anonymous_client):
     class AccountsApi:
-        def send(self, method, path, token):
+        def send(self, method, path, token, body=None):
             headers = {"Authorization": f"Bearer {token}"}
-            return anonymous_client.request(method, path, headers=headers)
+            return anonymous_client.request(method, path, headers=headers, json=body)
 
         def create(self):
             return anonymous_client.post("/accounts").json()["token"]
@@ -29,6 +31,13 @@ def test_joining_keeps_the_previous_account(api):
     host, guest = api.create(), api.create()
     api.join(host, guest)
     assert api.exists(guest)
+
+
+def test_queued_quote_follows_the_device_to_the_joined_account(api):
+    host, guest = api.create(), api.create()
+    quote = api.send("POST", "/quotes", guest, build_quote_submission()).json()
+    api.join(host, guest)
+    assert api.send("GET", "/quotes", host).json() == [quote]
 
 
 def test_deletion_includes_every_account_that_its_devices_left(api):

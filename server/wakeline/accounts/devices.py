@@ -6,11 +6,12 @@ stays, in case the merge is interrupted, and is deleted with the account that th
 
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import select, update
 from sqlalchemy.orm import Session
 
 from wakeline.accounts.models import Account
 from wakeline.accounts.service import lock_account
+from wakeline.quotes.models import QuoteRequest
 
 
 def record_join(session: Session, account_id: UUID) -> None:
@@ -24,6 +25,13 @@ def record_leave(session: Session, account_id: UUID, joined_account_id: UUID) ->
     account.device_count = max(account.device_count - 1, 0)
     if account.device_count == 0:
         account.successor_id = joined_account_id
+        # Quotes do not sync. Left behind, a queued one would look failed and be sent again.
+        session.execute(
+            update(QuoteRequest)
+            .prefix_with("IGNORE")
+            .where(QuoteRequest.account_id == account_id)
+            .values(account_id=joined_account_id)
+        )
 
 
 def delete_with_predecessors(session: Session, account_id: UUID) -> list[UUID]:
