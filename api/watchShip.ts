@@ -1,13 +1,8 @@
+import {computeBackoffDelayMs} from '../helpers/backoff';
 import type {Services} from '../services/services';
 import type {Ship} from './generated';
 
-const MIN_RECONNECT_DELAY_MS = 1000;
-const MAX_RECONNECT_DELAY_MS = 30_000;
-
-/** Jitter keeps clients from reconnecting together after a server restart. */
-const getReconnectDelayMs = (failureCount: number): number =>
-  Math.min(MAX_RECONNECT_DELAY_MS, MIN_RECONNECT_DELAY_MS * 2 ** failureCount) *
-  (0.5 + Math.random() / 2);
+const RECONNECT_BACKOFF = {firstDelayMs: 1000, maxDelayMs: 30_000};
 
 /**
  * Calls `onShip` with the ship's current state and with each update, and
@@ -22,7 +17,7 @@ export const watchShip = (
   let reconnectTimer: ReturnType<typeof setTimeout> | undefined;
   let failureCount = 0;
 
-  const connect = () => {
+  const openSocket = () => {
     const current = new WebSocket(
       `${apiUrl.replace(/^http/, 'ws')}/ships/live`,
     );
@@ -38,12 +33,15 @@ export const watchShip = (
     // Every error is followed by a close event.
     current.onerror = () => {};
     current.onclose = () => {
-      reconnectTimer = setTimeout(connect, getReconnectDelayMs(failureCount));
+      reconnectTimer = setTimeout(
+        openSocket,
+        computeBackoffDelayMs(RECONNECT_BACKOFF, failureCount),
+      );
       failureCount += 1;
     };
     socket = current;
   };
-  connect();
+  openSocket();
 
   return () => {
     clearTimeout(reconnectTimer);
