@@ -23,6 +23,7 @@ import {settingsSlice} from './settings';
 import {editTimestampMiddleware} from './sync/editTimestamps';
 import {syncStatusSlice} from './sync/syncStatus';
 import {createTableReducers} from './sync/tableReducers';
+import {unsavedFormsSlice} from './unsavedForms';
 import {usageSlice} from './usage';
 import {welcomeHomeSlice} from './welcomeHome';
 import {widgetConfigSlice} from './widgetConfig';
@@ -40,6 +41,7 @@ const createRootReducer = (storage: KeyValueStorage, onSaveError: () => void) =>
     photoUploads: persistSlice(photoUploadsSlice, storage, {version: 1}),
     ports: persistSlice(portsSlice, storage, {version: 1}),
     quotes: persistUserData(quotesSlice, {storage, onSaveError}, {version: 1}),
+    unsavedForms: unsavedFormsSlice.reducer,
     usage: persistSlice(usageSlice, storage, {version: 1}),
     settings: persistUserData(
       settingsSlice,

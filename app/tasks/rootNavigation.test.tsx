@@ -1,4 +1,4 @@
-import {act, screen, waitFor} from '@testing-library/react-native';
+import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
 import {createCruiseUrl} from '../../helpers/cruiseLinks';
 import {INACTIVE_ENTITLEMENT} from '../../services/billing';
 import {createCruise, selectCruises} from '../../store/cruises';
@@ -9,7 +9,11 @@ import {
 } from '../../test/fakes/billing';
 import {createCruiseFields} from '../../test/fakes/cruises';
 import {createFakeDeepLinks} from '../../test/fakes/deepLinks';
-import {getVisibleScreen, launchApp} from '../../test/jest/launchApp';
+import {
+  getVisibleScreen,
+  launchApp,
+  pressTopBarButton,
+} from '../../test/jest/launchApp';
 
 const findPaywall = () =>
   screen.findByRole('button', {name: 'Restore purchase'});
@@ -41,6 +45,35 @@ describe('the subscription gate', () => {
 
     await findPaywall();
     expect(selectCruises(store.getState())).toHaveLength(1);
+  });
+
+  describe('with an edited form open', () => {
+    const lapseWhileEditing = async () => {
+      const app = await launchApp();
+      await app.openScreen('CruiseEditor');
+      await act(async () =>
+        fireEvent.changeText(getVisibleScreen().getByLabelText('Cabin'), '12'),
+      );
+      await act(async () =>
+        app.services.billing.emitTransaction(INACTIVE_ENTITLEMENT),
+      );
+      return app;
+    };
+
+    test('a lapse keeps the typed text', async () => {
+      await lapseWhileEditing();
+
+      expect(getVisibleScreen().getByDisplayValue('12')).toBeOnTheScreen();
+    });
+
+    test('the Paywall shows once the form closes', async () => {
+      const {services} = await lapseWhileEditing();
+
+      await pressTopBarButton('Cancel');
+      await act(async () => services.dialogs.pressButton('Discard'));
+
+      expect(await findPaywall()).toBeTruthy();
+    });
   });
 
   test('opens Home when a pending purchase is approved', async () => {
@@ -107,6 +140,18 @@ describe('a widget or notification tap', () => {
     await waitFor(() =>
       expect(services.navigator.getVisibleScreenId()).toBe('MyCruises'),
     );
+  });
+
+  test('leaves an edited form open', async () => {
+    const {services, openScreen} = await launchApp();
+    await openScreen('CruiseEditor');
+    await act(async () =>
+      fireEvent.changeText(getVisibleScreen().getByLabelText('Cabin'), '12'),
+    );
+
+    await act(async () => services.deepLinks.openUrl(createCruiseUrl('any')));
+
+    expect(getVisibleScreen().getByDisplayValue('12')).toBeOnTheScreen();
   });
 
   test('does not bypass the Paywall', async () => {

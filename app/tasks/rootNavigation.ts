@@ -7,16 +7,22 @@ import {
   selectIsSubscribed,
 } from '../../store/entitlement';
 import {subscribeToSelector} from '../../store/listeners';
+import type {RootState} from '../../store/store';
+import {selectHasUnsavedForm} from '../../store/unsavedForms';
 import type {AppContext, BackgroundTask} from '../context';
 import {getTabs} from '../tabs';
 
-/** Opens My Cruises, with the linked cruise above it if that still exists. */
+/** A lapse waits for an edited form to close, since replacing the root would discard its text. */
+const selectKeepsTabs = (state: RootState): boolean =>
+  selectIsSubscribed(state) || selectHasUnsavedForm(state);
+
+/** Opens My Cruises, with the linked cruise above it if that still exists. An edited form stays open instead. */
 const openUrl = async (
   {store, services: {navigator}}: AppContext,
   url: string,
 ) => {
   const link = parseCruiseUrl(url);
-  if (!link) {
+  if (!link || selectHasUnsavedForm(store.getState())) {
     return;
   }
   const cruise =
@@ -77,7 +83,7 @@ export const startRootNavigation: BackgroundTask = context => {
   };
 
   const unsubscribeFunctions = [
-    subscribeToSelector(store, selectIsSubscribed, setRoot),
+    subscribeToSelector(store, selectKeepsTabs, setRoot),
     navigator.subscribeToLaunch(handleLaunch),
     deepLinks.subscribe(url => {
       pendingUrl = url;

@@ -1,33 +1,24 @@
-import {useIntl} from 'react-intl';
-import {useServices} from '../../services/useServices';
-import {commonMessages} from '../messages';
+import {useEffect} from 'react';
+import {useAppDispatch} from '../../store/hooks';
+import {formEdited, formReleased} from '../../store/unsavedForms';
+import {useDialogs} from '../useDialogs';
 import {useBackInterceptor} from './useBackInterceptor';
 import {useNavigation} from './useNavigation';
 
 /** Asks before an edited form closes. Returns the handler for a Cancel button. */
 export const useDiscardGuard = (hasChanges: boolean): (() => Promise<void>) => {
-  const {formatMessage} = useIntl();
-  const {dialogs} = useServices();
+  const dispatch = useAppDispatch();
+  const {confirmDiscard} = useDialogs();
   const {closeScreen} = useNavigation();
 
-  const confirmDiscard = async (): Promise<boolean> => {
-    const choice = await dialogs.showDialog({
-      title: formatMessage(commonMessages.discardTitle),
-      buttons: [
-        {
-          choice: 'keep',
-          label: formatMessage(commonMessages.keepEditing),
-          style: 'cancel',
-        },
-        {
-          choice: 'discard',
-          label: formatMessage(commonMessages.discard),
-          style: 'destructive',
-        },
-      ],
-    });
-    return choice === 'discard';
-  };
+  useEffect(() => {
+    if (hasChanges) {
+      dispatch(formEdited());
+      return () => {
+        dispatch(formReleased());
+      };
+    }
+  }, [dispatch, hasChanges]);
 
   const requestClose = async () => {
     if (!hasChanges || (await confirmDiscard())) {
