@@ -14,28 +14,36 @@ const messages = createMessages('accountGone', {
 });
 
 /** Asks whether to keep the local data, if there is any, when the account is gone. Dismissing the dialog keeps it. */
-export const startAccountGonePrompt: BackgroundTask = ({store, services}) =>
-  subscribeToSelector(store, selectIsAccountGone, async isAccountGone => {
-    if (!isAccountGone) {
-      return;
-    }
-    if (!selectHasUserData(store.getState())) {
-      await store.dispatch(keepLocalData());
-      return;
-    }
-    const choice = await services.dialogs.showDialog({
-      title: intl.formatMessage(messages.title),
-      message: intl.formatMessage(messages.body),
-      buttons: [
-        {
-          choice: 'erase',
-          label: intl.formatMessage(messages.erase),
-          style: 'destructive',
-        },
-        {choice: 'keep', label: intl.formatMessage(messages.keep)},
-      ],
-    });
-    await store.dispatch(
-      choice === 'erase' ? eraseLocalData() : keepLocalData(),
-    );
-  });
+export const startAccountGonePrompt: BackgroundTask = ({store, services}) => {
+  // Once per launch, or a server that refuses every token would cause a loop of new accounts.
+  let canReplaceSilently = true;
+  return subscribeToSelector(
+    store,
+    selectIsAccountGone,
+    async isAccountGone => {
+      if (!isAccountGone) {
+        return;
+      }
+      if (canReplaceSilently && !selectHasUserData(store.getState())) {
+        canReplaceSilently = false;
+        await store.dispatch(keepLocalData());
+        return;
+      }
+      const choice = await services.dialogs.showDialog({
+        title: intl.formatMessage(messages.title),
+        message: intl.formatMessage(messages.body),
+        buttons: [
+          {
+            choice: 'erase',
+            label: intl.formatMessage(messages.erase),
+            style: 'destructive',
+          },
+          {choice: 'keep', label: intl.formatMessage(messages.keep)},
+        ],
+      });
+      await store.dispatch(
+        choice === 'erase' ? eraseLocalData() : keepLocalData(),
+      );
+    },
+  );
+};

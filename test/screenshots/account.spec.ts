@@ -80,6 +80,8 @@ test('deleting all data', async ({page, context}) => {
 });
 
 test('an account that is gone', async ({page}) => {
+  await openChecklists(page);
+  await addChecklist(page, 'Packing');
   await page.route('**/sync', route => route.fulfill({status: 401, json: {}}));
   await page.reload();
   await page.getByRole('button', {name: 'Keep it'}).waitFor();
